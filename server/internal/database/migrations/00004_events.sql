@@ -1,4 +1,5 @@
 -- +goose Up
+-- The notice goes to members in id order. notice_last_user_id records how far it has come.
 CREATE TABLE events (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   title text NOT NULL CHECK (title <> ''),
@@ -8,7 +9,10 @@ CREATE TABLE events (
   category category NOT NULL,
   starts_at timestamptz NOT NULL,
   ends_at timestamptz NOT NULL,
+  notice_last_user_id uuid NOT NULL DEFAULT '00000000-0000-0000-0000-000000000000',
+  notice_completed_at timestamptz,
   created_at timestamptz NOT NULL DEFAULT now(),
   CHECK (starts_at < ends_at)
 );
 CREATE INDEX events_starts_at_idx ON events (starts_at, id);
+CREATE INDEX events_ends_at_idx ON events (ends_at);

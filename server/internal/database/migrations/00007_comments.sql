@@ -1,5 +1,6 @@
 -- +goose Up
--- is_anonymous marks a comment by the author of an anonymous post under that post.
+-- is_anonymous marks a comment by the author of an anonymous post under that post. A deleted comment keeps its row,
+-- without the text, because it still counts toward the daily limit.
 CREATE TABLE comments (
   id uuid PRIMARY KEY,
   post_id uuid NOT NULL REFERENCES posts ON DELETE CASCADE,
@@ -18,7 +19,8 @@ DECLARE
   difference integer := (NEW.state IS NOT DISTINCT FROM 'visible')::integer - (OLD.state IS NOT DISTINCT FROM 'visible')::integer;
 BEGIN
   IF difference <> 0 THEN
-    UPDATE posts SET comment_count = comment_count + difference WHERE id = coalesce(NEW.post_id, OLD.post_id);
+    UPDATE posts SET comment_count = comment_count + difference
+    WHERE id = coalesce(NEW.post_id, OLD.post_id) AND state <> 'deleted';
   END IF;
   RETURN NULL;
 END $$;
@@ -26,3 +28,16 @@ END $$;
 
 CREATE TRIGGER comments_update_count AFTER INSERT OR DELETE OR UPDATE OF state ON comments
   FOR EACH ROW EXECUTE FUNCTION update_comment_count();
+
+-- The count is reset here in one update, instead of once per comment by update_comment_count.
+-- +goose StatementBegin
+CREATE FUNCTION delete_post_comments() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE comments SET state = 'deleted', body = '' WHERE post_id = NEW.id AND state <> 'deleted';
+  UPDATE posts SET comment_count = 0 WHERE id = NEW.id;
+  RETURN NULL;
+END $$;
+-- +goose StatementEnd
+
+CREATE TRIGGER posts_delete_comments AFTER UPDATE OF state ON posts
+  FOR EACH ROW WHEN (NEW.state = 'deleted') EXECUTE FUNCTION delete_post_comments();
