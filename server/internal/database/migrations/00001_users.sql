@@ -28,3 +28,14 @@ CREATE TABLE sessions (
   expires_at timestamptz NOT NULL
 );
 CREATE INDEX sessions_user_id_idx ON sessions (user_id);
+
+-- +goose StatementBegin
+CREATE FUNCTION revoke_sessions() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  DELETE FROM sessions WHERE user_id = NEW.id;
+  RETURN NULL;
+END $$;
+-- +goose StatementEnd
+
+CREATE TRIGGER users_revoke_sessions AFTER UPDATE OF status ON users
+  FOR EACH ROW WHEN (NEW.status <> 'active') EXECUTE FUNCTION revoke_sessions();

@@ -1,0 +1,63 @@
+package apperror
+
+import (
+	"context"
+	"errors"
+	"math"
+	"net/http"
+	"strconv"
+
+	"github.com/labstack/echo/v5"
+	"gorm.io/gorm"
+
+	"koyoi.app/server/internal/api"
+	"koyoi.app/server/internal/database"
+)
+
+// HandleError is Echo's error handler. It logs failures and answers every error in the API's format.
+func HandleError(c *echo.Context, err error) {
+	appError := classify(err)
+	header := c.Response().Header()
+
+	hasClientLeft := errors.Is(c.Request().Context().Err(), context.Canceled) && errors.Is(err, context.Canceled)
+	if appError.StatusCode() >= http.StatusInternalServerError && !hasClientLeft {
+		c.Logger().Error("request failed", "route", c.Path(), "request_id", header.Get(echo.HeaderXRequestID), "error", err)
+	}
+	if response, _ := echo.UnwrapResponse(c.Response()); response != nil && response.Committed {
+		return
+	}
+
+	body := api.Error{Code: appError.Code, Message: appError.Message}
+	if appError.Field != "" {
+		body.Field = &appError.Field
+	}
+	if appError.RetryAfter > 0 {
+		header.Set(echo.HeaderRetryAfter, strconv.Itoa(int(math.Ceil(appError.RetryAfter.Seconds()))))
+	}
+	if err := c.JSON(appError.StatusCode(), body); err != nil {
+		c.Logger().Debug("error response was not delivered", "error", err)
+	}
+}
+
+func classify(err error) *Error {
+	if appError, ok := errors.AsType[*Error](err); ok {
+		return appError
+	}
+	status := echo.StatusCode(err)
+	switch {
+	case status == http.StatusNotFound, status == http.StatusMethodNotAllowed:
+		return NotFound("route")
+	case status == http.StatusRequestEntityTooLarge:
+		return New(api.ErrorCodePayloadTooLarge, "request body is too large")
+	case status == http.StatusUnsupportedMediaType:
+		return New(api.ErrorCodeUnsupportedMediaType, "Content-Type is not supported")
+	case status >= http.StatusBadRequest && status < http.StatusInternalServerError:
+		return New(api.ErrorCodeInvalidRequest, "request is malformed")
+	case errors.Is(err, gorm.ErrRecordNotFound):
+		return NotFound("resource")
+	case database.IsTransient(err):
+		return Unavailable("database", err)
+	default:
+		return New(api.ErrorCodeInternalError, "internal error")
+	}
+}
