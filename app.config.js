@@ -1,0 +1,60 @@
+const NIGHT_COLOR = "#14121a";
+const ACCENT_COLOR = "#f08fa8";
+
+const PURPOSE_STRINGS = {
+  en: {
+    NSFaceIDUsageDescription: "Koyoi uses Face ID so that only you can open it.",
+    NSPhotoLibraryUsageDescription:
+      "Koyoi uses only the photos that you choose for stories, your profile and your calendar.",
+    NSPhotoLibraryAddUsageDescription: "Koyoi saves a story's image to your photos when you choose to.",
+  },
+  ja: {
+    NSFaceIDUsageDescription: "あなただけがKoyoiを開けるように、Face IDを使用します。",
+    NSPhotoLibraryUsageDescription: "投稿・プロフィール・カレンダー用に選んだ写真だけを使用します。",
+    NSPhotoLibraryAddUsageDescription: "シェア用の画像を写真に保存するために使用します。",
+  },
+};
+
+module.exports = {
+  name: "Koyoi",
+  slug: "koyoi",
+  scheme: "koyoi",
+  version: require("./package.json").version,
+  platforms: ["ios", "android"],
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
+  locales: { en: { ios: PURPOSE_STRINGS.en }, ja: { ios: PURPOSE_STRINGS.ja } },
+  experiments: { reactCompiler: true },
+  ios: {
+    bundleIdentifier: "app.koyoi",
+    config: { usesNonExemptEncryption: false },
+    infoPlist: PURPOSE_STRINGS.en,
+  },
+  android: {
+    package: "app.koyoi",
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+    adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: NIGHT_COLOR },
+    allowBackup: false,
+    // The template and libraries declare these. The system photo picker needs none of them.
+    blockedPermissions: [
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.READ_MEDIA_IMAGES",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+    ],
+  },
+  plugins: [
+    "@react-native-community/datetimepicker",
+    "expo-font",
+    "expo-image",
+    ["expo-image-picker", { cameraPermission: false, microphonePermission: false }],
+    "expo-local-authentication",
+    ["expo-localization", { supportedLocales: Object.keys(PURPOSE_STRINGS) }],
+    ["expo-notifications", { icon: "./assets/notification-icon.png", color: ACCENT_COLOR }],
+    ["expo-secure-store", { configureAndroidBackup: false }],
+    ["expo-splash-screen", { image: "./assets/splash-icon.png", imageWidth: 160, backgroundColor: NIGHT_COLOR }],
+    "expo-web-browser",
+    ["./plugins/withAsyncStorageSize", { megabytes: 200 }],
+  ],
+};

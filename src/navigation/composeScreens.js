@@ -1,0 +1,3 @@
+export const composeTabs = [];
+
+export const composeScreens = [];

@@ -1,0 +1,3 @@
+export const feedTabs = [];
+
+export const feedScreens = [];

@@ -1,0 +1,14 @@
+import { accountPreferencesPersistence } from "./accountPreferencesSlice";
+import { preferencesPersistence } from "./preferencesSlice";
+import { sessionPersistence } from "./sessionSlice";
+
+/** @type {import("./persistence/records").Persistence[]} */
+export const DEVICE_SLICES = [preferencesPersistence];
+
+/** @type {import("./persistence/records").Persistence[]} */
+export const ACCOUNT_SLICES = [sessionPersistence, accountPreferencesPersistence];
+
+/** Whether signing out would erase something that the server does not have. */
+export function selectHasUnsentWork(state) {
+  return ACCOUNT_SLICES.some((persistence) => persistence.selectHasUnsentWork?.(state));
+}

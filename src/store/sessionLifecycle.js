@@ -1,0 +1,72 @@
+// Each session has its own store. A late response or a queued request of one account can therefore neither reach the
+// next account's state nor be sent with its token.
+
+import { isAnyOf } from "@reduxjs/toolkit";
+
+import { createStore } from "./createStore";
+import { ACCOUNT_SLICES, selectHasUnsentWork } from "./persistedSlices";
+import { DEVICE_SCOPE, eraseScope, getAccountScope, loadScope } from "./persistence/scopes";
+import { selectCurrentUser, sessionEnded, sessionSlice, signedIn } from "./sessionSlice";
+
+const CREDENTIALS_KEY = "credentials";
+
+async function openSignedOutStore(services, endReason = null) {
+  await services.secureStore.deleteItemAsync(CREDENTIALS_KEY);
+  const deviceState = await loadScope(services.storage, DEVICE_SCOPE);
+  const storedState = { ...deviceState, session: sessionSlice.getInitialState() };
+  return createStore({ services, scopes: [DEVICE_SCOPE], storedState, session: { endReason } });
+}
+
+async function openAccountStore(services, userId, session) {
+  const scopes = [DEVICE_SCOPE, getAccountScope(userId)];
+  const states = await Promise.all(scopes.map((scope) => loadScope(services.storage, scope)));
+  return createStore({ services, scopes, storedState: Object.assign({}, ...states), session });
+}
+
+async function eraseAccount(services, userId) {
+  await eraseScope(services.storage, getAccountScope(userId));
+  await Promise.all([
+    services.imageCache.clear(),
+    ...ACCOUNT_SLICES.map((persistence) => persistence.erase?.(services, userId)),
+  ]);
+}
+
+/** Opens the store of the session that the device holds, without a request. */
+export async function openSavedSession(services) {
+  const credentials = JSON.parse(await services.secureStore.getItemAsync(CREDENTIALS_KEY));
+  if (!credentials) return openSignedOutStore(services);
+
+  const store = await openAccountStore(services, credentials.userId, { token: credentials.token });
+  if (selectCurrentUser(store.getState())) return store;
+
+  // The iOS keychain outlasts an uninstall. A token without its stored profile is from an earlier installation.
+  await store.close();
+  return openSignedOutStore(services);
+}
+
+/** Saves the server's `{token, user}` and opens that account's store. */
+export async function openNewSession(services, { token, user }) {
+  await services.secureStore.setItemAsync(CREDENTIALS_KEY, JSON.stringify({ token, userId: user.id }));
+  return openAccountStore(services, user.id, { token, user });
+}
+
+async function openNextStore(services, store, action) {
+  await store.close();
+  if (signedIn.match(action)) return openNewSession(services, action.payload);
+
+  const reason = action.payload;
+  const state = store.getState();
+  const user = selectCurrentUser(state);
+  // The member did not choose to leave, so unsent work stays for the same account's next sign-in.
+  const keepsUnsentWork = (reason === "expired" || reason === "banned") && selectHasUnsentWork(state);
+  if (user && !keepsUnsentWork) await eraseAccount(services, user.id);
+  return openSignedOutStore(services, reason);
+}
+
+/** Calls `onChange` with a promise of the next store when the session of `store` starts or ends. */
+export function watchSession(services, store, onChange) {
+  store.startListening({
+    matcher: isAnyOf(sessionEnded, (action) => signedIn.match(action) && action.payload.user !== null),
+    effect: (action) => onChange(openNextStore(services, store, action)),
+  });
+}

@@ -1,0 +1,37 @@
+import { act, render, screen, waitFor } from "@testing-library/react-native";
+import { Provider } from "react-redux";
+
+import App from "../App";
+import { navigationRef } from "../src/navigation/navigationRef";
+import { prepareDevice } from "./prepareDevice";
+
+/** Returns the current session's store, which is replaced at sign-in and sign-out. */
+export function getStore() {
+  return screen.UNSAFE_getByType(Provider).props.store;
+}
+
+export function navigate(name, params) {
+  return act(async () => navigationRef.navigate(name, params));
+}
+
+async function launchApp(services, route) {
+  render(<App services={services} />);
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+  if (route) await navigate(...route);
+
+  const store = getStore();
+  async function restart(nextRoute) {
+    screen.unmount();
+    await store.close();
+    return launchApp(services, nextRoute);
+  }
+  return { api: services.api, services, store, restart };
+}
+
+/**
+ * Renders the whole app on a fake device. Takes the options of `prepareDevice`, and `route` as `[name, params]`.
+ * `restart` launches the app again on the same device.
+ */
+export async function renderApp({ route, ...options } = {}) {
+  return launchApp(await prepareDevice(options), route);
+}
