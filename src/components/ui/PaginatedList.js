@@ -1,0 +1,96 @@
+import { FlashList } from "@shopify/flash-list";
+import { useState } from "react";
+import { RefreshControl, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { getListItems } from "../../api/cursorList";
+import { useTheme } from "../../context/ThemeContext";
+import { SPACING } from "../../theme/tokens";
+import ListFooter from "./ListFooter";
+import ListPlaceholder from "./ListPlaceholder";
+import StaleContentBanner from "./StaleContentBanner";
+
+// FlashList would otherwise keep the first row in place, and so hide a row inserted above it.
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+const getItemId = (item) => item.id;
+
+/**
+ * A cursor-paginated list with its skeleton, empty, error, offline, refresh and next-page states.
+ * @param {object} props Other props go to FlashList.
+ * @param {object} props.query The result of an RTK Query infinite query hook whose pages are `{ items }`.
+ * @param {import("react").ReactNode} props.skeleton One placeholder row.
+ * @param {(items: object[]) => object[]} [props.transformItems] Derives the rows, for example to add section headers.
+ * @param {() => unknown} [props.onRefresh] Refreshes the header's data together with the list.
+ */
+export default function PaginatedList({
+  query,
+  skeleton,
+  empty,
+  header,
+  gap = SPACING.md,
+  transformItems,
+  offlineMessage,
+  onRefresh,
+  contentContainerStyle,
+  ...listProps
+}) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const items = getListItems(query.currentData);
+  const rows = transformItems ? transformItems(items) : items;
+
+  async function refreshList() {
+    setIsRefreshing(true);
+    await Promise.all([query.refetch(), onRefresh?.()]);
+    setIsRefreshing(false);
+  }
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetching && !query.isError) {
+      query.fetchNextPage();
+    }
+  }
+
+  return (
+    <View style={styles.container}>
+      {query.currentData ? (
+        <StaleContentBanner query={query} offlineMessage={offlineMessage} onRetry={refreshList} />
+      ) : null}
+      <FlashList
+        data={rows}
+        keyExtractor={getItemId}
+        ListHeaderComponent={header ? <View>{header}</View> : null}
+        ListEmptyComponent={<ListPlaceholder query={query} skeleton={skeleton} empty={empty} />}
+        ListFooterComponent={<ListFooter query={query} />}
+        ItemSeparatorComponent={() => <View style={{ height: gap }} />}
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={1.5}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={{
+          paddingHorizontal: SPACING.gutter,
+          paddingTop: SPACING.md,
+          paddingBottom: insets.bottom + SPACING.md,
+          ...contentContainerStyle,
+        }}
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={refreshList}
+            tintColor={colors.accent}
+            colors={[colors.accent]}
+            progressBackgroundColor={colors.surface}
+          />
+        }
+        {...listProps}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+});

@@ -1,0 +1,59 @@
+import { StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import useThemedStyles from "../../hooks/useThemedStyles";
+import { SPACING } from "../../theme/tokens";
+
+// Space kept between a focused input and the keyboard, for the pinned footer and the field's error.
+const FOCUSED_INPUT_MARGIN = 120;
+
+/**
+ * The frame of a screen. With `scroll`, `children` are laid out in a padded scroll view that follows the focused
+ * input. `footer` is pinned above the keyboard and the home indicator.
+ */
+export default function Screen({ header, footer, scroll = false, contentStyle, footerStyle, children }) {
+  const styles = useThemedStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const scrollBottomPadding = footer ? SPACING.gutter : insets.bottom + SPACING.xl;
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={Boolean(footer)}
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.screen}
+    >
+      {header}
+      {scroll ? (
+        <KeyboardAwareScrollView
+          bottomOffset={FOCUSED_INPUT_MARGIN}
+          keyboardShouldPersistTaps="handled"
+          style={styles.content}
+          contentContainerStyle={[styles.scrollContent, { paddingBottom: scrollBottomPadding }, contentStyle]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={[styles.content, contentStyle]}>{children}</View>
+      )}
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom: insets.bottom + 10 }, footerStyle]}>{footer}</View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colors.background },
+    content: { flex: 1 },
+    scrollContent: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.md },
+    footer: {
+      gap: SPACING.sm,
+      paddingHorizontal: SPACING.gutter,
+      paddingTop: 10,
+      borderTopColor: colors.border,
+      borderTopWidth: 1,
+    },
+  });

@@ -1,0 +1,20 @@
+import { Text } from "react-native";
+
+import { useColor } from "../../context/ThemeContext";
+import AppText from "./AppText";
+
+export default function Wordmark({ size = 26, color = "text", accentColor = "accent" }) {
+  const letterColor = useColor(accentColor);
+  return (
+    <AppText
+      aria-label="Koyoi"
+      role="heading"
+      variant="display"
+      color={color}
+      allowFontScaling={false}
+      style={{ fontSize: size, lineHeight: size * 1.4 }}
+    >
+      koy<Text style={{ color: letterColor }}>o</Text>i
+    </AppText>
+  );
+}
