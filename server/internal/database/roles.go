@@ -7,7 +7,7 @@ import (
 )
 
 // Roles lists the NOLOGIN roles that migrations grant privileges to.
-var Roles = []string{"calendar_user", "moderator_console"}
+var Roles = []string{"calendar_user", "moderation_console"}
 
 // Roles belong to the cluster, so migrations of other databases may create or grant the same role concurrently.
 const (

@@ -30,6 +30,8 @@ type User struct {
 	AvatarURL             *string
 	Interests             []api.Category `gorm:"serializer:json;default:(-)"`
 	ShowHandleOnShare     bool
+	FollowerCount         int        `gorm:"->"`
+	FollowingCount        int        `gorm:"->"`
 	Role                  api.Role   `gorm:"default:member"`
 	Status                UserStatus `gorm:"default:active"`
 	CreatedAt             time.Time  `gorm:"autoCreateTime:false;default:now()"`

@@ -27,8 +27,8 @@ var errUnauthorized = apperror.New(api.ErrorCodeUnauthorized, "bearer token is m
 
 // Disconnector closes the sockets of revoked sessions. Call it after the revocation commits.
 type Disconnector interface {
-	DisconnectSession(ctx context.Context, sessionID uuid.UUID)
-	DisconnectUser(ctx context.Context, userID uuid.UUID)
+	DisconnectSession(sessionID uuid.UUID)
+	DisconnectUser(userID uuid.UUID)
 }
 
 // Manager creates and checks sessions. A trigger deletes a user's sessions when the user is banned or deleted.
