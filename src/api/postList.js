@@ -1,0 +1,12 @@
+import { baseApi } from "./baseApi";
+import { defineCursorList } from "./cursorList";
+
+baseApi.enhanceEndpoints({ addTagTypes: ["PostList"] });
+
+/**
+ * Defines a cursor list of posts, which the "PostList" tag invalidates. `postCache` must also name the endpoint.
+ * @param {{ providesTags?: string[] }} [options]
+ */
+export function definePostList(buildRequest, options) {
+  return defineCursorList(buildRequest, { ...options, providesTags: ["PostList", ...(options?.providesTags ?? [])] });
+}
