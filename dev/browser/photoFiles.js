@@ -32,7 +32,7 @@ async function getWritableStore() {
   return database.transaction(STORE_NAME, "readwrite").objectStore(STORE_NAME);
 }
 
-const photoFiles = {
+export const photoFiles = {
   async save(accountId, uri) {
     const blob = await (await fetch(uri)).blob();
     const photo = { path: `${accountId}/${randomUUID()}.jpg`, blob };
@@ -80,5 +80,3 @@ const photoFiles = {
     });
   },
 };
-
-export default photoFiles;

@@ -13,7 +13,7 @@ function getAccountDirectory(accountId) {
 }
 
 /** Photos that wait on the device for their upload. A `path` is `<accountId>/<uuid>.jpg`. */
-const photoFiles = {
+export const photoFiles = {
   /** Moves the temporary file at `uri` into the account's directory and resolves to its path. */
   async save(accountId, uri) {
     const path = `${accountId}/${randomUUID()}.jpg`;
@@ -57,5 +57,3 @@ const photoFiles = {
     });
   },
 };
-
-export default photoFiles;

@@ -19,7 +19,7 @@ async function convertToJpeg(uri) {
   return result.uri;
 }
 
-const photoPicker = {
+export const photoPicker = {
   /** The system picker needs no permission, so none is requested; this reports an earlier refusal. */
   async isPermissionDenied() {
     const { status } = await ImagePicker.getMediaLibraryPermissionsAsync();
@@ -42,5 +42,3 @@ const photoPicker = {
     return uris;
   },
 };
-
-export default photoPicker;

@@ -44,12 +44,8 @@ const identifierSchema = z.string().transform((text) => text.normalize("NFKC").t
 export const emailSchema = identifierSchema.pipe(
   z.string().toLowerCase().max(254, "validation:email").email("validation:email"),
 );
-export const signInCodeSchema = identifierSchema.pipe(
-  z.string().regex(/^\d{6}$/, "validation:code"),
-);
-export const handleSchema = identifierSchema.pipe(
-  z.string().regex(/^\w{3,20}$/, "validation:handle"),
-);
+export const signInCodeSchema = identifierSchema.pipe(z.string().regex(/^\d{6}$/, "validation:code"));
+export const handleSchema = identifierSchema.pipe(z.string().regex(/^\w{3,20}$/, "validation:handle"));
 
 export const displayNameSchema = createRequiredTextSchema(TEXT_LIMITS.displayName);
 export const bioSchema = createOptionalTextSchema(TEXT_LIMITS.bio);
