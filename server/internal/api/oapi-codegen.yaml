@@ -7,5 +7,6 @@ generate:
   embedded-spec: true
 compatibility:
   always-prefix-enum-values: true
+  preserve-original-operation-id-casing-in-embedded-spec: true
 output-options:
   name-normalizer: ToCamelCaseWithInitialisms
