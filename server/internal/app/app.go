@@ -16,6 +16,7 @@ import (
 	"koyoi.app/server/internal/database"
 	"koyoi.app/server/internal/jobs"
 	"koyoi.app/server/internal/ratelimit"
+	"koyoi.app/server/internal/realtime"
 	"koyoi.app/server/internal/session"
 )
 
@@ -37,6 +38,7 @@ type App struct {
 	backgroundRedis *redis.Client
 	limiter         *ratelimit.Limiter
 	disconnector    session.Disconnector
+	hub             *realtime.Hub
 	// loops run beside the HTTP server. Serve cancels their context after the last request and waits for them.
 	loops []func(context.Context)
 }

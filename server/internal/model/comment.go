@@ -16,5 +16,5 @@ type Comment struct {
 	Body        string
 	IsAnonymous bool
 	State       api.ContentState `gorm:"default:visible"`
-	CreatedAt   time.Time        `gorm:"default:now()"`
+	CreatedAt   time.Time        `gorm:"autoCreateTime:false;default:now()"`
 }

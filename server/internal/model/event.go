@@ -20,5 +20,5 @@ type Event struct {
 	EndsAt            time.Time
 	NoticeLastUserID  uuid.UUID
 	NoticeCompletedAt *time.Time
-	CreatedAt         time.Time `gorm:"default:now()"`
+	CreatedAt         time.Time `gorm:"autoCreateTime:false;default:now()"`
 }

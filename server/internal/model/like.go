@@ -10,5 +10,5 @@ import (
 type Like struct {
 	UserID    uuid.UUID `gorm:"primaryKey"`
 	PostID    uuid.UUID `gorm:"primaryKey"`
-	CreatedAt time.Time `gorm:"default:now()"`
+	CreatedAt time.Time `gorm:"autoCreateTime:false;default:now()"`
 }

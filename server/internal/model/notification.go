@@ -19,11 +19,17 @@ type Notification struct {
 	EventID     *uuid.UUID
 	TargetID    uuid.UUID `gorm:"->"`
 	Read        bool
-	CreatedAt   time.Time `gorm:"default:now()"`
+	CreatedAt   time.Time `gorm:"autoCreateTime:false;default:now()"`
 }
 
 // NotificationKey identifies a notification and its recipient, without any content.
 type NotificationKey struct {
 	ID          uuid.UUID `json:"id"`
 	RecipientID uuid.UUID `json:"recipient_id"`
+}
+
+// CreatedNotification is a result row of the SQL function create_notification.
+type CreatedNotification struct {
+	NotificationKey
+	HasPendingPush bool
 }

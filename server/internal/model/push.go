@@ -19,7 +19,7 @@ type PushToken struct {
 	RegisteredAt time.Time `gorm:"default:now()"`
 }
 
-// PendingPush is a notification that has yet to be pushed to one session's device. A trigger creates it.
+// PendingPush is a notification that has yet to be pushed to one session's device.
 type PendingPush struct {
 	ID             int64
 	NotificationID uuid.UUID

@@ -11,12 +11,8 @@ import (
 	"time"
 
 	"github.com/golang-jwt/jwt/v5"
-)
 
-// The two APNs environments. Development-signed builds use the sandbox.
-const (
-	APNsProductionURL = "https://api.push.apple.com"
-	APNsSandboxURL    = "https://api.sandbox.push.apple.com"
+	"koyoi.app/server/internal/config"
 )
 
 const (
@@ -25,22 +21,11 @@ const (
 	apnsOutageRetryDelay  = 15 * time.Minute
 )
 
-// APNsOptions configures an APNs sender.
-type APNsOptions struct {
-	BaseURL string
-	TeamID  string
-	KeyID   string
-	// PrivateKey is the PEM content of the .p8 signing key.
-	PrivateKey string
-	// Topic is the app's bundle id.
-	Topic string
-	// Client must support HTTP/2.
-	Client *http.Client
-}
-
 // APNs sends to iOS devices.
 type APNs struct {
-	options    APNsOptions
+	client     *http.Client
+	baseURL    string
+	config     config.Push
 	signingKey *ecdsa.PrivateKey
 
 	mutex         sync.Mutex
@@ -48,13 +33,13 @@ type APNs struct {
 	issuedAt      time.Time
 }
 
-// NewAPNs returns a sender, or an error when the private key is invalid.
-func NewAPNs(options APNsOptions) (*APNs, error) {
-	signingKey, err := jwt.ParseECPrivateKeyFromPEM([]byte(options.PrivateKey))
+// NewAPNs returns a sender. The client must support HTTP/2.
+func NewAPNs(client *http.Client, baseURL string, cfg config.Push) (*APNs, error) {
+	signingKey, err := jwt.ParseECPrivateKeyFromPEM([]byte(cfg.APNsPrivateKey))
 	if err != nil {
-		return nil, fmt.Errorf("parse APNs private key: %w", err)
+		return nil, fmt.Errorf("parse APNS_KEY_FILE: %w", err)
 	}
-	return &APNs{options: options, signingKey: signingKey}, nil
+	return &APNs{client: client, baseURL: baseURL, config: cfg, signingKey: signingKey}, nil
 }
 
 // Send implements Sender.
@@ -65,7 +50,7 @@ func (a *APNs) Send(ctx context.Context, message Message) error {
 	}
 	header := http.Header{}
 	header.Set("Authorization", "bearer "+providerToken)
-	header.Set("Apns-Topic", a.options.Topic)
+	header.Set("Apns-Topic", a.config.APNsTopic)
 	header.Set("Apns-Push-Type", "alert")
 	header.Set("Apns-Collapse-Id", message.CollapseID)
 	payload := map[string]any{
@@ -77,8 +62,8 @@ func (a *APNs) Send(ctx context.Context, message Message) error {
 		"body": message.Data,
 	}
 
-	address := a.options.BaseURL + "/3/device/" + url.PathEscape(message.Token)
-	response, err := postJSON(ctx, a.options.Client, address, header, payload)
+	address := a.baseURL + "/3/device/" + url.PathEscape(message.Token)
+	response, err := postJSON(ctx, a.client, address, header, payload)
 	if err != nil {
 		return err
 	}
@@ -123,10 +108,10 @@ func (a *APNs) getProviderToken() (string, error) {
 
 	now := time.Now()
 	token := jwt.NewWithClaims(jwt.SigningMethodES256, jwt.RegisteredClaims{
-		Issuer:   a.options.TeamID,
+		Issuer:   a.config.APNsTeamID,
 		IssuedAt: jwt.NewNumericDate(now),
 	})
-	token.Header["kid"] = a.options.KeyID
+	token.Header["kid"] = a.config.APNsKeyID
 	signedToken, err := token.SignedString(a.signingKey)
 	if err != nil {
 		return "", fmt.Errorf("sign APNs provider token: %w", err)

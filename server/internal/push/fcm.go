@@ -3,18 +3,14 @@ package push
 import (
 	"context"
 	"encoding/json"
-	"errors"
 	"fmt"
 	"net/http"
 	"strconv"
 	"time"
 
-	"golang.org/x/oauth2"
-	"golang.org/x/oauth2/jwt"
+	"koyoi.app/server/internal/config"
+	"koyoi.app/server/internal/serviceaccount"
 )
-
-// FCMURL is the address of the FCM HTTP v1 API.
-const FCMURL = "https://fcm.googleapis.com"
 
 const (
 	fcmScope = "https://www.googleapis.com/auth/firebase.messaging"
@@ -22,47 +18,19 @@ const (
 	androidChannelID = "activity"
 )
 
-// FCMOptions configures an FCM sender.
-type FCMOptions struct {
-	BaseURL string
-	// ServiceAccount is the JSON content of the Firebase service account's key file.
-	ServiceAccount string
-	Client         *http.Client
-}
-
 // FCM sends to Android devices.
 type FCM struct {
 	client  *http.Client
 	sendURL string
 }
 
-// NewFCM returns a sender, or an error when the service account is invalid.
-func NewFCM(options FCMOptions) (*FCM, error) {
-	var account struct {
-		ProjectID    string `json:"project_id"`
-		ClientEmail  string `json:"client_email"`
-		PrivateKey   string `json:"private_key"`
-		PrivateKeyID string `json:"private_key_id"`
-		TokenURI     string `json:"token_uri"`
+// NewFCM returns a sender for the Firebase project of the configured service account.
+func NewFCM(baseURL string, cfg config.Push) (*FCM, error) {
+	client, err := serviceaccount.NewClient([]byte(cfg.FCMServiceAccountKey), fcmScope)
+	if err != nil {
+		return nil, fmt.Errorf("parse FCM_SERVICE_ACCOUNT_FILE: %w", err)
 	}
-	if err := json.Unmarshal([]byte(options.ServiceAccount), &account); err != nil {
-		return nil, fmt.Errorf("parse FCM service account: %w", err)
-	}
-	if account.ProjectID == "" || account.ClientEmail == "" || account.PrivateKey == "" || account.TokenURI == "" {
-		return nil, errors.New("FCM service account needs project_id, client_email, private_key and token_uri")
-	}
-
-	credentials := jwt.Config{
-		Email:        account.ClientEmail,
-		PrivateKey:   []byte(account.PrivateKey),
-		PrivateKeyID: account.PrivateKeyID,
-		TokenURL:     account.TokenURI,
-		Scopes:       []string{fcmScope},
-	}
-	return &FCM{
-		client:  credentials.Client(context.WithValue(context.Background(), oauth2.HTTPClient, options.Client)),
-		sendURL: options.BaseURL + "/v1/projects/" + account.ProjectID + "/messages:send",
-	}, nil
+	return &FCM{client: client.Client, sendURL: baseURL + "/v1/projects/" + client.ProjectID + "/messages:send"}, nil
 }
 
 // Send implements Sender.

@@ -22,23 +22,6 @@ CREATE UNIQUE INDEX notifications_comment_key ON notifications (comment_id) WHER
 CREATE UNIQUE INDEX notifications_follow_key ON notifications (recipient_id, actor_id) WHERE type = 'follow';
 CREATE UNIQUE INDEX notifications_event_key ON notifications (event_id, recipient_id) WHERE event_id IS NOT NULL;
 
--- Returns the new notification's id, or null for a member's own action and for a repeated one.
--- +goose StatementBegin
-CREATE FUNCTION create_notification(
-  type text, recipient_id uuid, actor_id uuid, post_id uuid DEFAULT NULL, comment_id uuid DEFAULT NULL
-) RETURNS uuid LANGUAGE plpgsql AS $$
-DECLARE
-  notification_id uuid;
-BEGIN
-  IF recipient_id <> actor_id THEN
-    INSERT INTO notifications (type, recipient_id, actor_id, post_id, comment_id)
-    VALUES (type, recipient_id, actor_id, post_id, comment_id)
-    ON CONFLICT DO NOTHING RETURNING id INTO notification_id;
-  END IF;
-  RETURN notification_id;
-END $$;
--- +goose StatementEnd
-
 -- +goose StatementBegin
 CREATE FUNCTION delete_post_notifications() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

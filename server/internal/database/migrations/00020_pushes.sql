@@ -11,7 +11,8 @@ CREATE TABLE push_tokens (
 );
 CREATE INDEX push_tokens_user_id_idx ON push_tokens (user_id);
 
--- The outbox: a row is written with its notification and deleted once the platform has answered for good.
+-- The outbox: a row is written with its notification and deleted after the platform's final answer. session_id is
+-- not a foreign key, because a concurrent sign-out would then fail the like or comment that writes the row.
 CREATE TABLE pending_pushes (
   id bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
   notification_id uuid NOT NULL REFERENCES notifications ON DELETE CASCADE,
@@ -19,18 +20,5 @@ CREATE TABLE pending_pushes (
   attempt_count integer NOT NULL DEFAULT 0,
   due_at timestamptz NOT NULL DEFAULT now()
 );
-COMMENT ON COLUMN pending_pushes.session_id IS 'Not a foreign key, so that a sign-out never conflicts with a like.';
 CREATE INDEX pending_pushes_notification_id_idx ON pending_pushes (notification_id);
 CREATE INDEX pending_pushes_due_at_idx ON pending_pushes (due_at);
-
--- +goose StatementBegin
-CREATE FUNCTION create_pending_pushes() RETURNS trigger LANGUAGE plpgsql AS $$
-BEGIN
-  INSERT INTO pending_pushes (notification_id, session_id)
-  SELECT NEW.id, session_id FROM push_tokens WHERE user_id = NEW.recipient_id AND (prefs -> NEW.type)::boolean;
-  RETURN NULL;
-END $$;
--- +goose StatementEnd
-
-CREATE TRIGGER notifications_create_pending_pushes AFTER INSERT ON notifications
-  FOR EACH ROW EXECUTE FUNCTION create_pending_pushes();

@@ -26,9 +26,6 @@ type Sender interface {
 	Send(ctx context.Context, message Message) error
 }
 
-// Senders holds the sender of each configured platform.
-type Senders map[api.Platform]Sender
-
 // Message is one push to one device.
 type Message struct {
 	Token string
