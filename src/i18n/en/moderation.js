@@ -1,1 +1,60 @@
-export default {};
+export default {
+  title: "Moderation",
+  openCount: "{{value}} open",
+  tabs: { reports: "Reports", history: "History", events: "Events" },
+  targets: { post: "Post", comment: "Comment", user: "Member" },
+  reasons: {
+    spam: "Spam",
+    harassment: "Harassment",
+    sexual: "Sexual content",
+    personal_info: "Personal info",
+    other: "Something else",
+  },
+  report: {
+    title: { post: "Report this story", comment: "Report this comment", user: "Report this member" },
+    privacy: "They won't be told who reported them.",
+    hints: {
+      spam: "Ads, scams or the same thing over and over",
+      harassment: "Insults, threats or hate",
+      sexual: "Explicit text or photos, or asking for them",
+      personal_info: "Could tell people who someone is",
+      other: "Breaks another community guideline",
+    },
+    send: "Send report",
+    sentTitle: "Thanks for telling us",
+    sentMessage: "A moderator will review your report.",
+  },
+  queue: {
+    heading_one: "{{target}} · {{count}} report",
+    heading_other: "{{target}} · {{count}} reports",
+    reasonCount: "{{reason}} × {{value}}",
+    autoHidden: "Auto-hidden",
+    emptyTitle: "Nothing to review",
+    emptyMessage: "New reports will appear here, oldest first.",
+  },
+  history: {
+    actions: { hide: "Hidden", dismiss: "Dismissed", ban: "Banned", restore: "Restored", unban: "Ban lifted" },
+    byModerator: "By @{{handle}}",
+    byStaff: "By staff",
+    erasedAccount: "Deleted account",
+    noText: "No text",
+    emptyTitle: "No actions yet",
+    emptyMessage: "What moderators hide, dismiss and ban is recorded here.",
+  },
+  actions: { dismiss: "Dismiss", hide: "Hide", ban: "Ban", restore: "Restore", unban: "Lift ban" },
+  confirmations: {
+    dismiss: { title: "Dismiss these reports?", message: "Anything they hid becomes visible again." },
+    hide: { title: "Hide this?", message: "Other members will no longer see it. You can undo this in History." },
+    ban: {
+      title: "Ban @{{handle}}?",
+      message: "They are signed out at once, and everything under their name is hidden. You can undo this in History.",
+    },
+    ban_anonymous: {
+      title: "Ban this anonymous author?",
+      message: "This is hidden, and its author can no longer post without a name. Nobody learns who they are.",
+    },
+    restore: { title: "Restore this?", message: "Members will see it again." },
+    unban: { title: "Lift the ban on @{{handle}}?", message: "They can sign in again, and their stories return." },
+    unban_anonymous: { title: "Lift this ban?", message: "It will no longer stop its author posting without a name." },
+  },
+};

@@ -1,1 +1,62 @@
-export default {};
+export default {
+  title: "モデレーション",
+  openCount: "未対応 {{value}}件",
+  tabs: { reports: "通報", history: "履歴", events: "イベント" },
+  targets: { post: "投稿", comment: "コメント", user: "ユーザー" },
+  reasons: {
+    spam: "スパム",
+    harassment: "嫌がらせ",
+    sexual: "性的な内容",
+    personal_info: "個人情報",
+    other: "その他",
+  },
+  report: {
+    title: { post: "この投稿を通報", comment: "このコメントを通報", user: "このユーザーを通報" },
+    privacy: "誰が通報したかは、相手に知らされません。",
+    hints: {
+      spam: "宣伝、勧誘、同じ内容のくり返し",
+      harassment: "悪口、脅し、差別的な表現",
+      sexual: "露骨な文章や写真、その要求",
+      personal_info: "誰のことか特定できる内容",
+      other: "そのほかのガイドライン違反",
+    },
+    send: "通報する",
+    sentTitle: "ご報告ありがとうございます",
+    sentMessage: "運営が内容を確認します。",
+  },
+  queue: {
+    heading_other: "{{target}}・通報{{count}}件",
+    reasonCount: "{{reason}} × {{value}}",
+    autoHidden: "自動非表示",
+    emptyTitle: "未対応の通報はありません",
+    emptyMessage: "新しい通報は、古い順にここへ並びます。",
+  },
+  history: {
+    actions: { hide: "非表示", dismiss: "却下", ban: "利用停止", restore: "再表示", unban: "停止解除" },
+    byModerator: "対応：@{{handle}}",
+    byStaff: "対応：運営",
+    erasedAccount: "退会したユーザー",
+    noText: "本文なし",
+    emptyTitle: "対応履歴はまだありません",
+    emptyMessage: "非表示、却下、利用停止の記録がここに残ります。",
+  },
+  actions: { dismiss: "却下", hide: "非表示", ban: "利用停止", restore: "再表示", unban: "停止を解除" },
+  confirmations: {
+    dismiss: { title: "通報を却下しますか？", message: "通報で非表示になっていた内容は、再び表示されます。" },
+    hide: { title: "非表示にしますか？", message: "ほかのメンバーから見えなくなります。履歴から取り消せます。" },
+    ban: {
+      title: "@{{handle}} を利用停止にしますか？",
+      message: "すぐにログアウトされ、名前つきの投稿とコメントがすべて非表示になります。履歴から取り消せます。",
+    },
+    ban_anonymous: {
+      title: "この匿名の投稿者を停止しますか？",
+      message: "この内容は非表示になり、投稿者は匿名で投稿できなくなります。誰なのかは明かされません。",
+    },
+    restore: { title: "再表示しますか？", message: "メンバーから再び見えるようになります。" },
+    unban: { title: "@{{handle}} の停止を解除しますか？", message: "再びログインでき、投稿も表示されます。" },
+    unban_anonymous: {
+      title: "この停止を解除しますか？",
+      message: "この内容を理由とする匿名投稿の停止がなくなります。",
+    },
+  },
+};

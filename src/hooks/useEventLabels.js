@@ -1,0 +1,27 @@
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { useTranslation } from "react-i18next";
+
+import useFormat from "./useFormat";
+
+/** Returns the formatters for an event's period and for how long it still runs. */
+export default function useEventLabels() {
+  const { t } = useTranslation("events");
+  const { formatDate } = useFormat();
+
+  function formatPeriod(event) {
+    return t("period", {
+      start: formatDate(event.starts_at, t("common:time.monthDayPattern")),
+      end: formatDate(event.ends_at, t("common:time.fullDatePattern")),
+    });
+  }
+
+  function formatStatus(event) {
+    if (event.status !== "active") {
+      return t(`status.${event.status}`);
+    }
+    const dayCount = differenceInCalendarDays(event.ends_at, new Date());
+    return dayCount > 0 ? t("status.daysLeft", { count: dayCount }) : t("status.lastDay");
+  }
+
+  return { formatPeriod, formatStatus };
+}
