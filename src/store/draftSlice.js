@@ -1,6 +1,6 @@
 import { createSlice } from "@reduxjs/toolkit";
 
-import { EMPTY_DRAFT, hasContent } from "../utils/postDraft";
+import { EMPTY_DRAFT, getPhotoPaths, hasContent } from "../utils/postDraft";
 
 /** The one unfinished new story. Edits to a queued or published story never pass through it. */
 export const draftSlice = createSlice({
@@ -24,3 +24,10 @@ export const draftPersistence = {
   // The account has one photo directory, which the outbox and the calendar share.
   erase: (services, userId) => services.photoFiles.removeAccount(userId),
 };
+
+/** Deletes the local photo files of a draft that is published or discarded. */
+export function removeDraftPhotos(draft) {
+  // A file that cannot be deleted now is erased at sign-out.
+  return (_dispatch, _getState, { services }) =>
+    Promise.allSettled(getPhotoPaths(draft).map((path) => services.photoFiles.remove(path)));
+}

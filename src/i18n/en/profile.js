@@ -1,1 +1,54 @@
-export default {};
+export default {
+  settings: "Settings",
+  editProfile: "Edit profile",
+  followers_one: "follower",
+  followers_other: "followers",
+  following: "following",
+  follow: "Follow",
+  unfollow: "Unfollow",
+  report: "Report",
+  calendarHint: "Only you can see it",
+  ownEmpty: {
+    title: "Your stories will live here",
+    message: "Share the first one, with or without your name.",
+    action: "Write a story",
+  },
+  otherEmpty: {
+    title: "No stories yet",
+    message: "When {{name}} posts one, it will appear here.",
+  },
+  notFound: {
+    title: "This profile isn't available",
+    message: "The account may have been closed.",
+  },
+  edit: {
+    changePhoto: "Change photo",
+    addPhoto: "Add a photo",
+    removePhoto: "Remove photo",
+    photoHint: "Everyone can see it, so choose one that doesn't show who you are.",
+    displayName: "Display name",
+    bio: "Bio",
+    bioPlaceholder: "A line or two about you",
+    interests: "What do you like to read?",
+    interestsHint: "Only you see these. They come first among the categories.",
+    showHandle: "Show handle on shared images",
+    showHandleHint:
+      "When someone shares your story as an image, @{{handle}} appears on it. Never on anonymous stories.",
+  },
+  mute: {
+    action: "Mute",
+    confirmTitle: "Mute {{name}}?",
+    confirmMessage:
+      "You won't see their stories, comments or notifications, and any follows between you end. They won't be told.",
+    done: "Muted {{name}}",
+    undo: "Unmute",
+    undoLabel: "Unmute {{name}}",
+    undone: "Unmuted {{name}}",
+    mutedTitle: "You muted {{name}}",
+    mutedMessage: "Unmute them to see their stories again.",
+    listTitle: "Mute list",
+    listHint: "People aren't told when you mute or unmute them.",
+    emptyTitle: "You haven't muted anyone",
+    emptyMessage: "Mute someone from their profile or story, and they'll be listed here.",
+  },
+};

@@ -1,1 +1,52 @@
-export default {};
+export default {
+  settings: "設定",
+  editProfile: "プロフィールを編集",
+  followers_other: "フォロワー",
+  following: "フォロー中",
+  follow: "フォローする",
+  unfollow: "フォロー解除",
+  report: "通報する",
+  calendarHint: "あなただけが見られます",
+  ownEmpty: {
+    title: "あなたの投稿がここに並びます",
+    message: "最初の恋バナを書いてみませんか。匿名でも投稿できます。",
+    action: "投稿を書く",
+  },
+  otherEmpty: {
+    title: "まだ投稿がありません",
+    message: "{{name}}さんが投稿すると、ここに表示されます。",
+  },
+  notFound: {
+    title: "このプロフィールは表示できません",
+    message: "アカウントが削除された可能性があります。",
+  },
+  edit: {
+    changePhoto: "写真を変更",
+    addPhoto: "写真を追加",
+    removePhoto: "写真を削除",
+    photoHint: "全員に公開されます。あなただとわからない写真を選びましょう。",
+    displayName: "表示名",
+    bio: "自己紹介",
+    bioPlaceholder: "あなたのことをひとこと",
+    interests: "読みたいカテゴリ",
+    interestsHint: "ほかの人には表示されません。選んだカテゴリが先頭に並びます。",
+    showHandle: "シェア画像にIDを表示",
+    showHandleHint: "投稿が画像でシェアされるとき、@{{handle}} が表示されます。匿名の投稿には表示されません。",
+  },
+  mute: {
+    action: "ミュートする",
+    confirmTitle: "{{name}}さんをミュートしますか？",
+    confirmMessage:
+      "投稿・コメント・お知らせが表示されなくなり、お互いのフォローも解除されます。相手には通知されません。",
+    done: "{{name}}さんをミュートしました",
+    undo: "ミュート解除",
+    undoLabel: "{{name}}さんのミュート解除",
+    undone: "{{name}}さんのミュートを解除しました",
+    mutedTitle: "{{name}}さんをミュート中です",
+    mutedMessage: "ミュートを解除すると投稿が表示されます。",
+    listTitle: "ミュートリスト",
+    listHint: "ミュートやその解除は、相手に通知されません。",
+    emptyTitle: "ミュート中のユーザーはいません",
+    emptyMessage: "プロフィールや投稿のメニューからミュートすると、ここに表示されます。",
+  },
+};
