@@ -1,0 +1,64 @@
+package search
+
+import (
+	"context"
+	"database/sql"
+	"strings"
+
+	"koyoi.app/server/internal/api"
+	"koyoi.app/server/internal/database"
+	"koyoi.app/server/internal/postpage"
+	"koyoi.app/server/internal/searchindex"
+	"koyoi.app/server/internal/visibility"
+)
+
+// weeks counts down from the cursor to the oldest post. PostgreSQL knows that ordinality ascends, so it stops reading
+// weeks when the page is full.
+const weeks = `generate_series(
+	get_week_number(least(@cursor_created_at, (SELECT max(created_at) FROM posts WHERE state = 'visible'))),
+	get_week_number((SELECT min(created_at) FROM posts WHERE state = 'visible')),
+	-1
+) WITH ORDINALITY weeks (week_number, week_index)`
+
+// matchesInWeek finds candidates in the index and confirms each against its text. OFFSET 0 keeps the sort below the
+// joins, so that only the posts on the page are looked up.
+var matchesInWeek = `
+	SELECT posts.*, matches.created_at AS match_created_at, matches.post_id FROM (
+		SELECT post_id, created_at FROM post_search
+		WHERE build_search_keys(tokens, get_week_number(created_at)) @> build_search_keys(@tokens, weeks.week_number)
+			AND (created_at, post_id) < ` + postpage.Cursor + `
+			AND folded_body LIKE ALL (CAST(@patterns AS text[]))
+		ORDER BY created_at DESC, post_id DESC OFFSET 0
+	) matches
+	CROSS JOIN LATERAL (
+		SELECT posts.* FROM posts ` + visibility.PostAuthorJoin + `
+		WHERE posts.id = matches.post_id AND ` + visibility.PostCondition(postpage.ViewerID) + ` LIMIT 1
+	) posts
+	ORDER BY matches.created_at DESC, matches.post_id DESC ` + postpage.Limit
+
+var postsQuery = postpage.BuildQuery(`(
+	SELECT posts.* FROM `+weeks+` CROSS JOIN LATERAL (`+matchesInWeek+`) posts
+	ORDER BY weeks.week_index, posts.created_at DESC, posts.id DESC `+postpage.Limit+`
+) posts`, "true")
+
+var likeEscaper = strings.NewReplacer(`\`, `\\`, `%`, `\%`, `_`, `\_`)
+
+// SearchPosts lists the posts that contain every whitespace-separated term of the query.
+func (h *Handler) SearchPosts(ctx context.Context, request api.SearchPostsRequestObject) (api.SearchPostsResponseObject, error) {
+	query, err := parseQuery(request.Params.Q)
+	if err != nil {
+		return nil, err
+	}
+	terms := strings.Fields(query)
+	if len(terms) == 0 {
+		return api.SearchPosts200JSONResponse{Items: []api.Post{}}, nil
+	}
+	patterns := make([]string, len(terms))
+	for index, term := range terms {
+		patterns[index] = "%" + likeEscaper.Replace(term) + "%"
+	}
+	page, err := postpage.ReadPage(ctx, h.DB, postsQuery, request.Params.Cursor,
+		sql.Named("tokens", database.ToArray(searchindex.TokenizeTerms(terms))),
+		sql.Named("patterns", database.ToArray(patterns)))
+	return api.SearchPosts200JSONResponse(page), err
+}
