@@ -18,6 +18,7 @@ export default {
   save: "Save",
   undo: "Undo",
   labelWithBadge: "{{label}}, {{value}} unread",
+  discardDialog: { title: "Discard what you wrote?", message: "It has not been saved.", keepEditing: "Keep editing" },
   categories: {
     mutual: "Mutual love",
     one_sided: "One-sided",

@@ -18,6 +18,11 @@ export default {
   save: "保存",
   undo: "元に戻す",
   labelWithBadge: "{{label}}、未読{{value}}件",
+  discardDialog: {
+    title: "入力内容を破棄しますか？",
+    message: "入力した内容はまだ保存されていません。",
+    keepEditing: "編集を続ける",
+  },
   categories: {
     mutual: "両思い",
     one_sided: "片思い",
