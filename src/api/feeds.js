@@ -1,6 +1,9 @@
 import { baseApi } from "./baseApi";
 import { definePostList } from "./postList";
 
+/** A feed opens at its top, so only its first page is reloaded then. */
+export const FEED_QUERY_OPTIONS = { refetchOnMountOrArgChange: true, refetchCachedPages: false };
+
 /** The feeds outlive their screens, so that they can be shown offline. */
 export const feedsApi = baseApi.enhanceEndpoints({ addTagTypes: ["FollowingFeed"] }).injectEndpoints({
   endpoints: (build) => ({

@@ -1,6 +1,9 @@
 import { StyleSheet } from "react-native";
 
+import { countGraphemes } from "../utils/graphemes";
 import { DISPLAY_FONT } from "./tokens";
+
+const MAX_SHORT_STORY_LENGTH = 140;
 
 export const TEXT_STYLES = StyleSheet.create({
   display: { fontFamily: DISPLAY_FONT, fontSize: 28, lineHeight: 38 },
@@ -25,3 +28,8 @@ export const SYSTEM_DISPLAY_STYLES = StyleSheet.create({
 
 /** Font scale cap for labels inside controls whose size is fixed by the layout. */
 export const CONTROL_MAX_FONT_SCALE = 1.3;
+
+/** On a background, a short story is centred in the `story` variant, and a longer one is set as body text. */
+export function isShortStory(text) {
+  return countGraphemes(text) <= MAX_SHORT_STORY_LENGTH;
+}

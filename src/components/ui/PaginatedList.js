@@ -20,6 +20,8 @@ const getItemId = (item) => item.id;
  * @param {object} props Other props go to FlashList.
  * @param {object} props.query The result of an RTK Query infinite query hook whose pages are `{ items }`.
  * @param {import("react").ReactNode} props.skeleton One placeholder row.
+ * @param {import("react").ReactNode} [props.toolbar] Pinned above the rows, whereas `header` scrolls with them.
+ * @param {string} [props.listKey] Names the list that `query` holds. A change starts again at the top.
  * @param {(items: object[]) => object[]} [props.transformItems] Derives the rows, for example to add section headers.
  * @param {() => unknown} [props.onRefresh] Refreshes the header's data together with the list.
  */
@@ -28,6 +30,8 @@ export default function PaginatedList({
   skeleton,
   empty,
   header,
+  toolbar,
+  listKey,
   gap = SPACING.md,
   transformItems,
   offlineMessage,
@@ -43,7 +47,7 @@ export default function PaginatedList({
 
   async function refreshList() {
     setIsRefreshing(true);
-    await Promise.all([query.refetch(), onRefresh?.()]);
+    await Promise.all([query.refetch({ refetchCachedPages: false }), onRefresh?.()]);
     setIsRefreshing(false);
   }
 
@@ -58,7 +62,9 @@ export default function PaginatedList({
       {query.currentData ? (
         <StaleContentBanner query={query} offlineMessage={offlineMessage} onRetry={refreshList} />
       ) : null}
+      {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
       <FlashList
+        key={listKey}
         data={rows}
         keyExtractor={getItemId}
         ListHeaderComponent={header ? <View>{header}</View> : null}
@@ -72,7 +78,7 @@ export default function PaginatedList({
         keyboardDismissMode="on-drag"
         contentContainerStyle={{
           paddingHorizontal: SPACING.gutter,
-          paddingTop: SPACING.md,
+          paddingTop: toolbar ? SPACING.xs : SPACING.md,
           paddingBottom: insets.bottom + SPACING.md,
           ...contentContainerStyle,
         }}
@@ -93,4 +99,5 @@ export default function PaginatedList({
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  toolbar: { paddingTop: SPACING.md, paddingBottom: SPACING.sm },
 });

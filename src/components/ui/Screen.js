@@ -12,7 +12,7 @@ const FOCUSED_INPUT_MARGIN = 120;
  * The frame of a screen. With `scroll`, `children` are laid out in a padded scroll view that follows the focused
  * input. `footer` is pinned above the keyboard and the home indicator.
  */
-export default function Screen({ header, footer, scroll = false, contentStyle, footerStyle, children }) {
+export default function Screen({ header, footer, scroll = false, scrollRef, contentStyle, footerStyle, children }) {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const scrollBottomPadding = footer ? SPACING.gutter : insets.bottom + SPACING.xl;
@@ -27,6 +27,7 @@ export default function Screen({ header, footer, scroll = false, contentStyle, f
       {header}
       {scroll ? (
         <KeyboardAwareScrollView
+          ref={scrollRef}
           bottomOffset={FOCUSED_INPUT_MARGIN}
           keyboardShouldPersistTaps="handled"
           style={styles.content}

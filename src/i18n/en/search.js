@@ -1,1 +1,18 @@
-export default {};
+export default {
+  inputLabel: "Search",
+  placeholder: "Search stories and people",
+  clearInput: "Clear search",
+  posts: "Posts",
+  users: "Users",
+  tooShort: "Type at least 2 characters",
+  tooLong: "Use 100 characters or fewer",
+  introTitle: "Find a story like yours",
+  introMessage: "Search by a word, a pen name or a handle.",
+  nothingFound: "Nothing found",
+  nothingFoundPosts: "Try a shorter or different word.",
+  nothingFoundUsers: "Try the start of a handle or pen name.",
+  recent: "Recent searches",
+  recentNote: "Kept on this device only.",
+  clearRecent: "Clear all",
+  removeRecent: "Remove {{query}}",
+};

@@ -1,1 +1,18 @@
-export default {};
+export default {
+  inputLabel: "検索",
+  placeholder: "投稿やユーザーを検索",
+  clearInput: "入力を消去",
+  posts: "投稿",
+  users: "ユーザー",
+  tooShort: "2文字以上入力してください",
+  tooLong: "100文字以内で入力してください",
+  introTitle: "似ている恋を探してみよう",
+  introMessage: "キーワード、ペンネーム、ユーザーIDで検索できます。",
+  nothingFound: "見つかりませんでした",
+  nothingFoundPosts: "短いことばや別のことばでお試しください。",
+  nothingFoundUsers: "ユーザーIDかペンネームの先頭の文字でお試しください。",
+  recent: "最近の検索",
+  recentNote: "検索履歴はこの端末にだけ保存されます。",
+  clearRecent: "すべて消去",
+  removeRecent: "「{{query}}」を削除",
+};
