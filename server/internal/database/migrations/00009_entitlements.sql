@@ -22,3 +22,33 @@ CREATE TABLE purchases (
 );
 CREATE INDEX purchases_user_id_idx ON purchases (user_id);
 CREATE INDEX purchases_next_check_idx ON purchases (platform, next_check_at) WHERE next_check_at IS NOT NULL;
+
+-- The entitlement follows the user's active purchase that lasts longest. The lock orders concurrent changes to two
+-- purchases of one user.
+-- +goose StatementBegin
+CREATE FUNCTION refresh_entitlement(owner_id uuid) RETURNS void LANGUAGE plpgsql AS $$
+DECLARE
+  purchase purchases;
+BEGIN
+  PERFORM FROM users WHERE id = owner_id FOR NO KEY UPDATE;
+  SELECT * INTO purchase FROM purchases WHERE user_id = owner_id AND is_active ORDER BY expires_at DESC LIMIT 1;
+  INSERT INTO entitlements (user_id, premium, product_id, expires_at)
+  VALUES (owner_id, FOUND, purchase.product_id, purchase.expires_at)
+  ON CONFLICT (user_id) DO UPDATE
+  SET premium = excluded.premium, product_id = excluded.product_id, expires_at = excluded.expires_at;
+END $$;
+-- +goose StatementEnd
+
+-- +goose StatementBegin
+CREATE FUNCTION refresh_purchase_entitlements() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  IF OLD.user_id <> NEW.user_id THEN
+    PERFORM refresh_entitlement(OLD.user_id);
+  END IF;
+  PERFORM refresh_entitlement(NEW.user_id);
+  RETURN NULL;
+END $$;
+-- +goose StatementEnd
+
+CREATE TRIGGER purchases_refresh_entitlements AFTER INSERT OR UPDATE OF user_id, product_id, is_active, expires_at
+  ON purchases FOR EACH ROW EXECUTE FUNCTION refresh_purchase_entitlements();
