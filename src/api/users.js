@@ -50,7 +50,17 @@ async function restoreUnmutedUser({ id }, { dispatch, queryFulfilled }) {
 
 export const usersApi = generatedApi
   .enhanceEndpoints({
-    addTagTypes: ["Comments", "FollowingFeed", "Me", "Mutes", "Notifications", "Post", "PostList", "User"],
+    addTagTypes: [
+      "Comments",
+      "FollowingFeed",
+      "Me",
+      "Mutes",
+      "Notifications",
+      "Post",
+      "PostList",
+      "UnreadCount",
+      "User",
+    ],
     endpoints: {
       getMe: { providesTags: ["Me"] },
       getUser: { providesTags: ["User"] },
@@ -65,11 +75,11 @@ export const usersApi = generatedApi
       },
       muteUser: {
         onQueryStarted: removeMutedUser,
-        invalidatesTags: invalidateOnSuccess(["Me", "Mutes", "Notifications", "User"]),
+        invalidatesTags: invalidateOnSuccess(["Me", "Mutes", "Notifications", "UnreadCount", "User"]),
       },
       unmuteUser: {
         onQueryStarted: restoreUnmutedUser,
-        invalidatesTags: invalidateOnSuccess(["Comments", "Notifications", "Post", "PostList"]),
+        invalidatesTags: invalidateOnSuccess(["Comments", "Notifications", "Post", "PostList", "UnreadCount"]),
       },
     },
   })
