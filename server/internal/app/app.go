@@ -4,7 +4,6 @@ package app
 import (
 	"context"
 	"errors"
-	"fmt"
 	"log/slog"
 	"time"
 
@@ -72,14 +71,6 @@ func New(ctx context.Context, cfg config.Config, services Services, logger *slog
 		return nil, errors.Join(err, a.Close())
 	}
 	return a, nil
-}
-
-// PingRedis returns an error that names REDIS_URL when Redis does not answer.
-func (a *App) PingRedis(ctx context.Context) error {
-	if err := a.backgroundRedis.Ping(ctx).Err(); err != nil {
-		return fmt.Errorf("connect to Redis at REDIS_URL: %w", err)
-	}
-	return nil
 }
 
 // Close releases the connections. Call it after Serve has returned.

@@ -6,7 +6,6 @@ import (
 	"fmt"
 	"net/http"
 	"slices"
-	"strings"
 	"sync"
 	"time"
 
@@ -59,12 +58,11 @@ func (a *App) registerOperations(server api.StrictServerInterface) error {
 	middlewareByOperation := map[string][]echo.MiddlewareFunc{}
 	for path, pathItem := range spec.Paths.Map() {
 		for method, operation := range pathItem.Operations() {
-			operationID := strings.ToLower(operation.OperationID[:1]) + operation.OperationID[1:]
 			route := &routers.Route{Spec: spec, Path: path, PathItem: pathItem, Method: method, Operation: operation}
-			middlewareByOperation[operationID] = []echo.MiddlewareFunc{
-				selectBodyLimit(operationID),
-				selectTimeout(operationID),
-				a.selectAuthentication(operationID, operation),
+			middlewareByOperation[operation.OperationID] = []echo.MiddlewareFunc{
+				selectBodyLimit(operation.OperationID),
+				selectTimeout(operation.OperationID),
+				a.selectAuthentication(operation),
 				validation.Validate(route),
 			}
 		}
@@ -74,11 +72,11 @@ func (a *App) registerOperations(server api.StrictServerInterface) error {
 	return nil
 }
 
-func (a *App) selectAuthentication(operationID string, operation *openapi3.Operation) echo.MiddlewareFunc {
+func (a *App) selectAuthentication(operation *openapi3.Operation) echo.MiddlewareFunc {
 	if operation.Security != nil && len(*operation.Security) == 0 {
 		return client.Identify
 	}
-	return a.Sessions.Require(accessByOperation[operationID])
+	return a.Sessions.Require(accessByOperation[operation.OperationID])
 }
 
 func selectBodyLimit(operationID string) echo.MiddlewareFunc {

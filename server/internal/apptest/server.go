@@ -7,6 +7,7 @@ import (
 	"crypto/rand"
 	"encoding/json"
 	"fmt"
+	"io"
 	"net"
 	"net/http"
 	"net/url"
@@ -17,6 +18,7 @@ import (
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
 
+	"koyoi.app/server/dev/fake"
 	"koyoi.app/server/internal/app"
 	"koyoi.app/server/internal/config"
 )
@@ -66,7 +68,8 @@ func New(t testing.TB, options ...Option) *Server {
 		"SMTP_FROM":          "signin@example.com",
 	})
 	require.NoError(t, err)
-	return start(t, cfg, app.Services{}, options)
+	services := app.Services{AccountServices: app.AccountServices{Mailer: fake.NewMailer(io.Discard)}}
+	return start(t, cfg, services, options)
 }
 
 // NewInstance starts another instance on the same database, Redis namespace, media directory and services.

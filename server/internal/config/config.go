@@ -24,10 +24,10 @@ type Config struct {
 	MediaDirectory string         `env:"MEDIA_DIRECTORY,notEmpty"`
 	RunsJobs       bool           `env:"RUN_JOBS" envDefault:"true"`
 
-	SessionSecret       string   `env:"SESSION_SECRET,notEmpty"`
-	EmailHashKey        string   `env:"EMAIL_HASH_KEY,notEmpty"`
-	SignInLimitPerIP    int      `env:"SIGN_IN_LIMIT_PER_IP" envDefault:"300"`
-	PasskeyRedirectURIs []string `env:"PASSKEY_REDIRECT_URIS" envDefault:"koyoi://passkey"`
+	SessionSecret         string `env:"SESSION_SECRET,notEmpty"`
+	EmailHashKey          string `env:"EMAIL_HASH_KEY,notEmpty"`
+	SignInLimitPerIP      int    `env:"SIGN_IN_LIMIT_PER_IP" envDefault:"300"`
+	SignInLimitPerAddress int    `env:"SIGN_IN_LIMIT_PER_ADDRESS" envDefault:"10"`
 
 	Operator Operator
 	SMTP     SMTP

@@ -37,3 +37,23 @@ type User struct {
 	CreatedAt             time.Time  `gorm:"autoCreateTime:false;default:now()"`
 	DeletedAt             *time.Time
 }
+
+// ToMe returns the profile as its owner sees it, or nil before onboarding.
+func (u User) ToMe() *api.Me {
+	if u.Handle == nil {
+		return nil
+	}
+	return &api.Me{
+		ID:                u.ID,
+		Handle:            *u.Handle,
+		DisplayName:       u.DisplayName,
+		Bio:               u.Bio,
+		AvatarURL:         u.AvatarURL,
+		Interests:         append(api.Interests{}, u.Interests...),
+		ShowHandleOnShare: u.ShowHandleOnShare,
+		FollowerCount:     u.FollowerCount,
+		FollowingCount:    u.FollowingCount,
+		Role:              u.Role,
+		CreatedAt:         u.CreatedAt,
+	}
+}

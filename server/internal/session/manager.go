@@ -44,6 +44,18 @@ func NewManager(db *gorm.DB, secret string) *Manager {
 	return &Manager{db: db, secret: []byte(secret), parser: parser}
 }
 
+// SignIn starts a session for a user whose identity has been verified. This is where a ban is disclosed.
+func (m *Manager) SignIn(ctx context.Context, user model.User) (api.Session, error) {
+	if user.Status == model.UserStatusBanned {
+		return api.Session{}, apperror.New(api.ErrorCodeAccountBanned, "account is banned")
+	}
+	token, err := m.Create(ctx, user)
+	if err != nil {
+		return api.Session{}, err
+	}
+	return api.Session{Token: token, User: user.ToMe()}, nil
+}
+
 // Create starts a session for user and returns its token.
 func (m *Manager) Create(ctx context.Context, user model.User) (string, error) {
 	session := model.Session{UserID: user.ID, ExpiresAt: time.Now().Add(lifetime)}
@@ -82,9 +94,4 @@ func (m *Manager) Authenticate(ctx context.Context, token string) (Caller, error
 // Revoke deletes one session, and with it the session's push token.
 func (m *Manager) Revoke(ctx context.Context, sessionID uuid.UUID) error {
 	return m.db.WithContext(ctx).Delete(&model.Session{}, "id = ?", sessionID).Error
-}
-
-// DeleteExpired removes the sessions whose tokens have expired.
-func (m *Manager) DeleteExpired(ctx context.Context) error {
-	return m.db.WithContext(ctx).Delete(&model.Session{}, "expires_at <= now()").Error
 }

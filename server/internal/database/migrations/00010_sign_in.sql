@@ -1,0 +1,14 @@
+-- +goose Up
+-- An address has one code at a time. Both hashes are keyed with EMAIL_HASH_KEY.
+CREATE TABLE sign_in_codes (
+  email_hash bytea PRIMARY KEY,
+  code_hash bytea NOT NULL,
+  attempt_count integer NOT NULL DEFAULT 0,
+  expires_at timestamptz NOT NULL
+);
+
+-- The server refuses to start with a key whose fingerprint differs.
+CREATE TABLE key_fingerprints (
+  name text PRIMARY KEY,
+  fingerprint bytea NOT NULL
+);
