@@ -1,1 +1,7 @@
-export const calendarScreens = [];
+import NotificationSettingsScreen from "../screens/NotificationSettingsScreen";
+import NotificationsScreen from "../screens/NotificationsScreen";
+
+export const calendarScreens = [
+  { name: "Notifications", component: NotificationsScreen },
+  { name: "NotificationSettings", component: NotificationSettingsScreen },
+];
