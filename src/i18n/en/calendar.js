@@ -2,7 +2,14 @@ export default {
   title: "Memory calendar",
   onlyYou: "Only you",
   addEntry: "Add entry",
-  patterns: { month: "LLLL y", shortMonth: "LLL", year: "y", day: "EEEE, MMMM d", fullDay: "MMMM d, y" },
+  patterns: {
+    weekday: "EEEEE",
+    month: "LLLL y",
+    shortMonth: "LLL",
+    year: "y",
+    day: "EEEE, MMMM d",
+    fullDay: "MMMM d, y",
+  },
   tags: { anniversary: "Anniversary", date: "Date", plan: "Plan", other: "Other" },
   grid: {
     today: "Today",
@@ -66,7 +73,6 @@ export default {
     addPhoto: "Add a photo",
     replacePhoto: "Replace photo",
     removePhoto: "Remove photo",
-    privacy: "Only you can see this entry.",
     saveFailed: "Couldn't save on this phone. Free up some space and try again.",
     delete: "Delete entry",
     deleteTitle: "Delete this entry?",

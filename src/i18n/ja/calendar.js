@@ -2,7 +2,14 @@ export default {
   title: "思い出カレンダー",
   onlyYou: "自分だけ",
   addEntry: "記録を追加",
-  patterns: { month: "y年M月", shortMonth: "M月", year: "y年", day: "M月d日（E）", fullDay: "y年M月d日" },
+  patterns: {
+    weekday: "EEEEE",
+    month: "y年M月",
+    shortMonth: "M月",
+    year: "y年",
+    day: "M月d日（E）",
+    fullDay: "y年M月d日",
+  },
   tags: { anniversary: "記念日", date: "デート", plan: "予定", other: "その他" },
   grid: {
     today: "今日",
@@ -61,7 +68,6 @@ export default {
     addPhoto: "写真を追加",
     replacePhoto: "写真を変更",
     removePhoto: "写真を削除",
-    privacy: "この記録はあなただけが見られます。",
     saveFailed: "端末に保存できませんでした。空き容量を増やして、もう一度お試しください。",
     delete: "記録を削除",
     deleteTitle: "この記録を削除しますか？",

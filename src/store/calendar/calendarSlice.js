@@ -12,7 +12,7 @@ export const calendarSlice = createSlice({
     isSyncing: false,
     /** A sync was requested during the running one. */
     isSyncQueued: false,
-    syncError: null,
+    hasSyncFailed: false,
   },
   reducers: {
     entriesWritten(state, { payload: { entries, removedIds } }) {
@@ -28,15 +28,15 @@ export const calendarSlice = createSlice({
     syncStarted(state) {
       state.isSyncing = true;
       state.isSyncQueued = false;
+      state.hasSyncFailed = false;
     },
     syncSucceeded(state) {
       state.isSyncing = false;
       state.hasSynced = true;
-      state.syncError = null;
     },
-    syncFailed(state, { payload: error }) {
+    syncFailed(state) {
       state.isSyncing = false;
-      state.syncError = error;
+      state.hasSyncFailed = true;
     },
   },
 });
@@ -45,6 +45,8 @@ export const { entriesWritten, cursorAdvanced, syncQueued, syncStarted, syncSucc
   calendarSlice.actions;
 
 export const selectCalendar = (state) => state.calendar;
+
+export const selectIsFirstSyncRunning = (state) => state.calendar.isSyncing && !state.calendar.hasSynced;
 
 export const selectEntry = (state, id) => state.calendar.entries[id];
 
@@ -76,7 +78,7 @@ export const selectRefusedEntries = createSelector([selectEntries], (entries) =>
 export const calendarPersistence = {
   slice: calendarSlice,
   collection: { field: "entries" },
-  transientFields: ["isSyncing", "isSyncQueued", "syncError"],
+  transientFields: ["isSyncing", "isSyncQueued", "hasSyncFailed"],
   selectHasUnsentWork: (state) => selectPendingEntries(state).length > 0,
   erase: (services) => services.notifications.clear(),
 };

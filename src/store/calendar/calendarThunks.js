@@ -40,7 +40,7 @@ export function deleteEntry(original) {
   };
 }
 
-/** Syncs now, or once more after the sync that is running. A failure is kept in `syncError`. */
+/** Syncs now, or once more after the sync that is running. A failure sets `hasSyncFailed`. */
 export function syncCalendar() {
   return async (dispatch, getState) => {
     if (selectCalendar(getState()).isSyncing) {
@@ -52,8 +52,8 @@ export function syncCalendar() {
     try {
       await synchronize(createReplica(dispatch, getState), createServer(dispatch));
       dispatch(syncSucceeded());
-    } catch ({ status, code, message }) {
-      dispatch(syncFailed({ status, code, message }));
+    } catch {
+      dispatch(syncFailed());
     }
     if (selectCalendar(getState()).isSyncQueued) await dispatch(syncCalendar());
   };

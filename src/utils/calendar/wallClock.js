@@ -8,6 +8,7 @@ import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
 
 export const DAYS_PER_WEEK = 7;
+export const MONTHS_PER_YEAR = 12;
 
 /** Returns the date that the device's clock shows at `instant`. */
 export function toDateString(instant) {
@@ -42,6 +43,11 @@ export function shiftDate(date, dayCount) {
 
 export function shiftMonth(month, monthCount) {
   return getMonth(toDateString(addMonths(toInstant(`${month}-01`), monthCount)));
+}
+
+/** Numbers the months so that consecutive ones differ by 1. */
+export function getMonthNumber(month) {
+  return getYear(month) * MONTHS_PER_YEAR + Number(month.slice(5));
 }
 
 /** Returns a negative count when `endDate` precedes `startDate`. */
