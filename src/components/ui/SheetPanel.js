@@ -26,6 +26,7 @@ export default function SheetPanel({ title, footer, onClose, children }) {
   const dragDistance = useSharedValue(0);
 
   const dragGesture = Gesture.Pan()
+    .withTestId("sheet-drag")
     .activeOffsetY(DRAG_ACTIVATION_DISTANCE)
     .onUpdate((event) => dragDistance.set(Math.max(0, event.translationY)))
     .onEnd((event) => {
