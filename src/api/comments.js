@@ -1,5 +1,6 @@
 import { removeListItems, updateCacheEntries } from "./cacheEntries";
 import { defineCursorList, getListItems } from "./cursorList";
+import { refreshNotifications } from "./notifications";
 import { postsApi } from "./posts";
 
 // Reloading the post updates its comment count and `allow_comments` in every list.
@@ -20,7 +21,10 @@ export const commentsApi = postsApi
         invalidatesTags: (_result, error, { postId }) => (error ? [] : getPostTags(postId)),
         async onQueryStarted({ id }, { dispatch, queryFulfilled }) {
           const [{ value }] = await Promise.allSettled([queryFulfilled]);
-          if (value) dispatch(removeComment(id));
+          if (value) {
+            dispatch(removeComment(id));
+            dispatch(refreshNotifications());
+          }
         },
       },
     },

@@ -1,9 +1,13 @@
 import { generatedApi } from "./generated/endpoints";
+import { refreshNotifications } from "./notifications";
 import { removeCachedPost, removeListedPost, updateListedPost } from "./postCache";
 
 async function removePostOnSuccess({ id }, { dispatch, queryFulfilled }) {
   const [{ status }] = await Promise.allSettled([queryFulfilled]);
-  if (status === "fulfilled") dispatch(removeCachedPost(id));
+  if (status === "fulfilled") {
+    dispatch(removeCachedPost(id));
+    dispatch(refreshNotifications());
+  }
 }
 
 export const postsApi = generatedApi.enhanceEndpoints({

@@ -42,6 +42,16 @@ export default function PhotoGrid({ images }) {
   const [viewer, setViewer] = useState(null);
   const closeViewer = () => setViewer(null);
 
+  function openViewer(initialIndex) {
+    const viewerImages = images.map(({ url, thumbnail_url: thumbnailUrl, width, height }) => ({
+      source: { uri: resolveMediaUrl(url) },
+      placeholder: { uri: resolveMediaUrl(thumbnailUrl) },
+      width,
+      height,
+    }));
+    setViewer({ images: viewerImages, initialIndex });
+  }
+
   return (
     <View style={[styles.grid, { aspectRatio: getAspectRatio(images) }]}>
       {COLUMNS[images.length].map((indices, columnIndex) => (
@@ -50,7 +60,7 @@ export default function PhotoGrid({ images }) {
             <Touchable
               key={index}
               aria-label={t("photos.label", { position: index + 1, total: images.length })}
-              onPress={() => setViewer({ images, initialIndex: index })}
+              onPress={() => openViewer(index)}
               style={styles.cell}
             >
               <Image

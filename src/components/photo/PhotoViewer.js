@@ -14,7 +14,10 @@ import IconButton from "../ui/IconButton";
 import { useOverlayProgress } from "../ui/OverlayLayer";
 import ZoomablePhoto from "./ZoomablePhoto";
 
-/** The content of a full-screen overlay that pages through `images`. */
+/**
+ * The content of a full-screen overlay that pages through `images`. `source` and `placeholder` are expo-image sources.
+ * @param {{ images: { source: object, placeholder?: object, width: number, height: number }[] }} props
+ */
 export default function PhotoViewer({ images, initialIndex, onClose }) {
   const { t } = useTranslation("post");
   const insets = useSafeAreaInsets();
@@ -29,7 +32,6 @@ export default function PhotoViewer({ images, initialIndex, onClose }) {
       <StatusBar style="light" />
       <FlatList
         data={images}
-        keyExtractor={(image) => image.url}
         horizontal
         pagingEnabled
         scrollEnabled={!isZoomed}

@@ -3,12 +3,10 @@ import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 
-import useMediaUrl from "../../hooks/useMediaUrl";
 import useZoomGesture from "../../hooks/useZoomGesture";
 
-/** One page of the viewer: `image` fitted into `frame`, with its list-size variant shown until it loads. */
+/** One page of the viewer: `image` fitted into `frame`, with its placeholder shown until it loads. */
 export default function ZoomablePhoto({ image, label, frame, isZoomed, onZoomChange, onDismiss }) {
-  const resolveMediaUrl = useMediaUrl();
   const fitScale = Math.min(frame.width / image.width, frame.height / image.height);
   const size = { width: image.width * fitScale, height: image.height * fitScale };
   const { gesture, transformStyle } = useZoomGesture({ frame, size, isZoomed, onZoomChange, onDismiss });
@@ -20,8 +18,8 @@ export default function ZoomablePhoto({ image, label, frame, isZoomed, onZoomCha
           <Image
             accessible
             accessibilityLabel={label}
-            source={resolveMediaUrl(image.url)}
-            placeholder={{ uri: resolveMediaUrl(image.thumbnail_url) }}
+            source={image.source}
+            placeholder={image.placeholder}
             placeholderContentFit="cover"
             allowDownscaling={false}
             style={size}

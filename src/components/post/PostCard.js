@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
+import useLiveCounts from "../../hooks/useLiveCounts";
 import { SPACING } from "../../theme/tokens";
 import ReportSheet from "../moderation/ReportSheet";
 import PhotoGrid from "../photo/PhotoGrid";
@@ -22,6 +23,7 @@ import PostMenu from "./PostMenu";
  */
 export default function PostCard({ post, query, isExpanded = false, onOpenComments, onRemoved }) {
   const navigation = useNavigation();
+  useLiveCounts(post.id);
   // An open sheet holds its own post, because the list can recycle this card for another one meanwhile.
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);

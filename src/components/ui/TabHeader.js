@@ -5,6 +5,7 @@ import PartyPopper from "lucide-react-native/icons/party-popper";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import useUnreadCount from "../../hooks/useUnreadCount";
 import { CONTROL_MAX_FONT_SCALE } from "../../theme/typography";
 import AppText from "./AppText";
 import HeaderBar from "./HeaderBar";
@@ -15,6 +16,7 @@ import Wordmark from "./Wordmark";
 export default function TabHeader({ title }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const unreadCount = useUnreadCount();
 
   function getShortcutProps(routeName) {
     return { label: t(`navigation.${routeName}`), onPress: () => navigation.navigate(routeName) };
@@ -33,7 +35,7 @@ export default function TabHeader({ title }) {
       </View>
       <IconButton icon={PartyPopper} {...getShortcutProps("Events")} />
       <IconButton icon={CalendarHeart} {...getShortcutProps("Calendar")} />
-      <IconButton icon={Bell} {...getShortcutProps("Notifications")} />
+      <IconButton icon={Bell} badgeCount={unreadCount} {...getShortcutProps("Notifications")} />
     </HeaderBar>
   );
 }
