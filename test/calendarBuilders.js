@@ -29,3 +29,8 @@ export function buildEntry(overrides) {
 export function buildCalendarState(entries) {
   return { entries: Object.fromEntries(entries.map((entry) => [entry.id, entry])), hasSynced: true };
 }
+
+/** A reply of the fake API that accepts any `PUT /calendar/entries/:id`. */
+export function acceptEntry({ params, body: { base_version: baseVersion, ...content } }) {
+  return { id: params.id, version: baseVersion + 1, ...content };
+}

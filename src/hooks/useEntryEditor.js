@@ -34,7 +34,7 @@ export default function useEntryEditor({ entryId, date, tag }) {
       ? toFormFields(original)
       : getNewEntryFields({ date: date ?? toDateString(new Date()), tag }),
   });
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const leaveScreen = useDiscardGuard(form.formState.isDirty);
 
   const showError = (key) => showToast({ icon: CircleAlert, message: t(`editor.${key}`) });
   const showStorageError = () => showError("saveFailed");
@@ -42,10 +42,9 @@ export default function useEntryEditor({ entryId, date, tag }) {
   async function saveFields(fields) {
     await dispatch(saveEntry({ id, original, values: toEntryValues(fields) }));
     playSuccessHaptic();
-    allowLeaving();
+    leaveScreen();
     // A yearly entry may have been opened from a later year, which stays selected.
-    if (fields.date === original?.date) navigation.goBack();
-    else navigation.popTo("Calendar", { date: fields.date });
+    if (fields.date !== original?.date) navigation.navigate("Calendar", { date: fields.date });
   }
 
   async function confirmAndDelete() {
@@ -60,8 +59,7 @@ export default function useEntryEditor({ entryId, date, tag }) {
 
     const isDeleted = await dispatch(deleteEntry(original));
     if (!isDeleted) showError("deleteSuperseded");
-    allowLeaving();
-    navigation.goBack();
+    leaveScreen();
   }
 
   return {

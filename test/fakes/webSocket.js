@@ -2,6 +2,7 @@
 export function createFakeWebSocket() {
   return class FakeWebSocket {
     static OPEN = 1;
+    static CLOSED = 3;
     static instances = [];
 
     readyState = 0;
@@ -18,7 +19,7 @@ export function createFakeWebSocket() {
     }
 
     close() {
-      this.readyState = 3;
+      this.readyState = FakeWebSocket.CLOSED;
       this.onclose?.();
     }
 

@@ -3,7 +3,7 @@ import CloudOff from "lucide-react-native/icons/cloud-off";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import Repeat from "lucide-react-native/icons/repeat";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useTheme } from "../../context/ThemeContext";
 import useIsOnline from "../../hooks/useIsOnline";
 import { SPACING } from "../../theme/tokens";
@@ -12,6 +12,7 @@ import AppText from "../ui/AppText";
 import Card from "../ui/Card";
 import Icon from "../ui/Icon";
 import Row from "../ui/Row";
+import Touchable from "../ui/Touchable";
 import EntryPhoto from "./EntryPhoto";
 import { TAGS } from "./tags";
 
@@ -53,32 +54,40 @@ export default function EntryCard({ entry, onPress }) {
   const tag = TAGS[entry.tag];
 
   return (
-    <Card onPress={onPress} style={styles.card}>
-      <Row
-        icon={tag.icon}
-        iconColor={tag.getColor(colors)}
-        title={entry.title}
-        titleVariant="name"
-        subtitle={describeEntry(entry, syncStatus, t)}
-        trailing={indicator ? <Icon {...indicator} size={17} /> : null}
-        style={styles.row}
-      />
-      {entry.is_conflict_copy ? (
-        <AppText variant="caption" color="premium">
-          {t("day.conflictCopy")}
-        </AppText>
+    <Card style={styles.card}>
+      <Touchable onPress={onPress} style={styles.text}>
+        <Row
+          icon={tag.icon}
+          iconColor={tag.getColor(colors)}
+          title={entry.title}
+          titleVariant="name"
+          subtitle={describeEntry(entry, syncStatus, t)}
+          trailing={indicator ? <Icon {...indicator} size={17} /> : null}
+          style={styles.row}
+        />
+        {entry.is_conflict_copy ? (
+          <AppText variant="caption" color="premium">
+            {t("day.conflictCopy")}
+          </AppText>
+        ) : null}
+        {entry.note ? (
+          <AppText variant="callout" numberOfLines={NOTE_LINE_COUNT}>
+            {entry.note}
+          </AppText>
+        ) : null}
+      </Touchable>
+      {entry.photo_path || entry.photo_url ? (
+        <View style={styles.photo}>
+          <EntryPhoto path={entry.photo_path} url={entry.photo_url} />
+        </View>
       ) : null}
-      {entry.note ? (
-        <AppText variant="callout" numberOfLines={NOTE_LINE_COUNT}>
-          {entry.note}
-        </AppText>
-      ) : null}
-      {entry.photo_path || entry.photo_url ? <EntryPhoto path={entry.photo_path} url={entry.photo_url} /> : null}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 10, paddingVertical: SPACING.md },
+  card: { paddingHorizontal: 0, paddingVertical: 0 },
+  text: { gap: 10, paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.md },
+  photo: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.gutter },
   row: { minHeight: 0, paddingVertical: 0 },
 });
