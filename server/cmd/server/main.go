@@ -17,6 +17,7 @@ import (
 	"koyoi.app/server/internal/config"
 	"koyoi.app/server/internal/database"
 	"koyoi.app/server/internal/logging"
+	"koyoi.app/server/internal/moderation"
 )
 
 const usage = `usage: server <command>
@@ -41,6 +42,8 @@ func run(ctx context.Context, arguments []string, variables map[string]string) e
 		return serve(ctx, variables)
 	case len(arguments) == 1 && arguments[0] == "migrate":
 		return migrate(ctx, variables)
+	case len(arguments) == 2 && arguments[0] == "grant-moderator":
+		return grantModerator(ctx, variables, arguments[1])
 	default:
 		return errors.New(usage)
 	}
@@ -80,4 +83,17 @@ func migrate(ctx context.Context, variables map[string]string) error {
 		return err
 	}
 	return database.Migrate(ctx, cfg.DatabaseURL)
+}
+
+func grantModerator(ctx context.Context, variables map[string]string, handle string) error {
+	cfg, err := config.LoadDatabase(variables)
+	if err != nil {
+		return err
+	}
+	db, err := database.Open(cfg.DatabaseURL, 1)
+	if err != nil {
+		return err
+	}
+	defer database.Close(db)
+	return moderation.GrantModerator(ctx, db, handle)
 }

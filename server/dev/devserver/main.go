@@ -62,7 +62,16 @@ func run(ctx context.Context, isEphemeral bool) (err error) {
 }
 
 func serve(ctx context.Context, cfg config.Config, listener net.Listener) error {
-	fakes := newFakes()
+	storeDB, err := database.Open(cfg.DatabaseURL, 1)
+	if err != nil {
+		return err
+	}
+	defer database.Close(storeDB)
+	fakes, err := newFakes(ctx, storeDB)
+	if err != nil {
+		return err
+	}
+
 	instance, err := app.New(ctx, cfg, fakes.buildServices(), slog.Default())
 	if err != nil {
 		return err
@@ -70,6 +79,9 @@ func serve(ctx context.Context, cfg config.Config, listener net.Listener) error 
 	defer instance.Close()
 
 	registerDevRoutes(instance, fakes)
+	if err := seedWhenEmpty(ctx, cfg, instance); err != nil {
+		return fmt.Errorf("seed the database: %w", err)
+	}
 	fmt.Println("Server ready at", cfg.PublicURL.String())
 	return instance.Serve(ctx, listener)
 }

@@ -32,6 +32,7 @@ func registerDevRoutes(instance *app.App, fakes fakes) {
 	instance.Echo.POST("/dev/sessions", func(c *echo.Context) error { return createSession(c, instance) })
 	instance.Echo.GET("/dev/mail", func(c *echo.Context) error { return getLatestCode(c, fakes) })
 	instance.Echo.GET("/dev/pushes", fakes.push.ListPushes)
+	fakes.store.RegisterRoutes(instance.Echo)
 }
 
 // createSession signs in as the member with a handle, and creates the member when the handle is new.
