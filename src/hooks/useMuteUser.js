@@ -1,18 +1,15 @@
 import VolumeX from "lucide-react-native/icons/volume-x";
 import { useTranslation } from "react-i18next";
-import { useDispatch } from "react-redux";
 
 import { usersApi } from "../api/users";
-import { useToast } from "../context/ToastContext";
-import { getErrorMessage } from "../i18n/errorMessages";
 import useConfirm from "./useConfirm";
+import useMutationWithToast from "./useMutationWithToast";
 
 /** Returns `muteUser(user)`, which asks first, reports the outcome in a toast and resolves to whether it muted. */
 export default function useMuteUser() {
   const { t } = useTranslation("profile");
-  const dispatch = useDispatch();
   const confirm = useConfirm();
-  const showToast = useToast();
+  const runMutation = useMutationWithToast();
 
   return async ({ id, display_name: name }) => {
     const isConfirmed = await confirm({
@@ -22,10 +19,7 @@ export default function useMuteUser() {
       confirmLabel: t("mute.action"),
       destructive: true,
     });
-    if (!isConfirmed) return false;
-
-    const { error } = await dispatch(usersApi.endpoints.muteUser.initiate({ id }, { track: false }));
-    showToast({ icon: VolumeX, message: error ? getErrorMessage(error) : t("mute.done", { name }) });
-    return !error;
+    const successToast = { icon: VolumeX, message: t("mute.done", { name }) };
+    return isConfirmed && runMutation(usersApi.endpoints.muteUser, { id }, successToast);
   };
 }

@@ -1,4 +1,5 @@
 export default {
+  title: "Profile",
   settings: "Settings",
   editProfile: "Edit profile",
   followers_one: "follower",
@@ -7,6 +8,7 @@ export default {
   follow: "Follow",
   unfollow: "Unfollow",
   report: "Report",
+  menu: "Profile options",
   calendarHint: "Only you can see it",
   ownEmpty: {
     title: "Your stories will live here",

@@ -1,4 +1,5 @@
 export default {
+  title: "プロフィール",
   settings: "設定",
   editProfile: "プロフィールを編集",
   followers_other: "フォロワー",
@@ -6,6 +7,7 @@ export default {
   follow: "フォローする",
   unfollow: "フォロー解除",
   report: "通報する",
+  menu: "プロフィールのメニュー",
   calendarHint: "あなただけが見られます",
   ownEmpty: {
     title: "あなたの投稿がここに並びます",

@@ -1,0 +1,30 @@
+import Volume2 from "lucide-react-native/icons/volume-2";
+import { useTranslation } from "react-i18next";
+
+import { useUnmuteUserMutation } from "../../api/users";
+import { useToast } from "../../context/ToastContext";
+import { getErrorMessage } from "../../i18n/errorMessages";
+import Button from "../ui/Button";
+
+export default function UnmuteButton({ user }) {
+  const { t } = useTranslation("profile");
+  const showToast = useToast();
+  const [sendUnmute, { isLoading }] = useUnmuteUserMutation();
+  const name = user.display_name;
+
+  async function unmuteUser() {
+    const { error } = await sendUnmute({ id: user.id });
+    showToast({ icon: Volume2, message: error ? getErrorMessage(error) : t("mute.undone", { name }) });
+  }
+
+  return (
+    <Button
+      size="small"
+      variant="secondary"
+      label={t("mute.undo")}
+      aria-label={t("mute.undoLabel", { name })}
+      loading={isLoading}
+      onPress={unmuteUser}
+    />
+  );
+}

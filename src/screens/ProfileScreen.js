@@ -1,0 +1,5 @@
+import OwnProfile from "../components/profile/OwnProfile";
+
+export default function ProfileScreen() {
+  return <OwnProfile />;
+}
