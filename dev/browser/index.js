@@ -1,11 +1,24 @@
+import "./styles.css";
+
+import { maybeCompleteAuthSession } from "expo-web-browser";
+
+import { fileCache } from "./fileCache";
+import { localAuthentication } from "./localAuthentication";
 import { network } from "./network";
+import { photoFiles } from "./photoFiles";
 import { secureStore } from "./secureStore";
 import { sharing } from "./sharing";
 import { systemSettings } from "./systemSettings";
 
+// In the passkey popup, this hands the redirect back to the window that opened it.
+maybeCompleteAuthSession();
+
 /** Stand-ins for the services that a browser lacks. */
 export const browserServices = {
+  fileCache,
+  localAuthentication,
   network,
+  photoFiles,
   secureStore,
   sharing,
   systemSettings,

@@ -2,8 +2,13 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as SecureStore from "expo-secure-store";
 
 import { browser } from "./browser";
-import { imageCache } from "./imageCache";
+import { fileCache } from "./fileCache";
+import { localAuthentication } from "./localAuthentication";
 import { network } from "./network";
+import { passkeyBrowser } from "./passkeyBrowser";
+import { photoFiles } from "./photoFiles";
+import { photoPicker } from "./photoPicker";
+import { screenProtection } from "./screenProtection";
 import { sharing } from "./sharing";
 import { systemSettings } from "./systemSettings";
 
@@ -13,8 +18,13 @@ export function createServices({ apiUrl }) {
     apiUrl,
     browser,
     fetch: (...args) => fetch(...args),
-    imageCache,
+    fileCache,
+    localAuthentication,
     network,
+    passkeyBrowser,
+    photoFiles,
+    photoPicker,
+    screenProtection,
     secureStore: SecureStore,
     sharing,
     storage: AsyncStorage,

@@ -1,13 +1,15 @@
 import { combineSlices, configureStore, createListenerMiddleware } from "@reduxjs/toolkit";
 
 import { baseApi } from "../api/baseApi";
+import { appLockSlice } from "./appLockSlice";
 import { addConnectionListeners } from "./connectionListeners";
 import { deviceSlice } from "./deviceSlice";
+import { pendingLikesSlice } from "./pendingLikesSlice";
 import { ACCOUNT_SLICES, DEVICE_SLICES } from "./persistedSlices";
 import { startAutosave } from "./persistence/autosave";
 
 const persistedSlices = [...DEVICE_SLICES, ...ACCOUNT_SLICES].map((persistence) => persistence.slice);
-const rootReducer = combineSlices(baseApi, deviceSlice, ...persistedSlices);
+const rootReducer = combineSlices(baseApi, deviceSlice, appLockSlice, pendingLikesSlice, ...persistedSlices);
 
 /**
  * Creates a store that saves `scopes` until it is closed. Thunks receive `{services, flushStorage}`.

@@ -1,12 +1,23 @@
 import { accountPreferencesPersistence } from "./accountPreferencesSlice";
+import { draftPersistence } from "./draftSlice";
+import { entitlementPersistence } from "./entitlementSlice";
+import { outboxPersistence } from "./outboxSlice";
 import { preferencesPersistence } from "./preferencesSlice";
+import { recentSearchesPersistence } from "./recentSearchesSlice";
 import { sessionPersistence } from "./sessionSlice";
 
 /** @type {import("./persistence/records").Persistence[]} */
 export const DEVICE_SLICES = [preferencesPersistence];
 
 /** @type {import("./persistence/records").Persistence[]} */
-export const ACCOUNT_SLICES = [sessionPersistence, accountPreferencesPersistence];
+export const ACCOUNT_SLICES = [
+  sessionPersistence,
+  accountPreferencesPersistence,
+  recentSearchesPersistence,
+  entitlementPersistence,
+  outboxPersistence,
+  draftPersistence,
+];
 
 /** Whether signing out would erase something that the server does not have. */
 export function selectHasUnsentWork(state) {

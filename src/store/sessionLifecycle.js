@@ -1,17 +1,15 @@
 // Each session has its own store. A late response or a queued request of one account can therefore neither reach the
 // next account's state nor be sent with its token.
 
-import { isAnyOf } from "@reduxjs/toolkit";
-
+import { queueTokenRevocation } from "../api/revocation";
 import { createStore } from "./createStore";
 import { ACCOUNT_SLICES, selectHasUnsentWork } from "./persistedSlices";
 import { DEVICE_SCOPE, eraseScope, getAccountScope, loadScope } from "./persistence/scopes";
-import { selectCurrentUser, sessionEnded, sessionSlice, signedIn } from "./sessionSlice";
+import { selectCurrentUser, selectToken, sessionEnded, sessionSlice, signedIn } from "./sessionSlice";
 
 const CREDENTIALS_KEY = "credentials";
 
 async function openSignedOutStore(services, endReason = null) {
-  await services.secureStore.deleteItemAsync(CREDENTIALS_KEY);
   const deviceState = await loadScope(services.storage, DEVICE_SCOPE);
   const storedState = { ...deviceState, session: sessionSlice.getInitialState() };
   return createStore({ services, scopes: [DEVICE_SCOPE], storedState, session: { endReason } });
@@ -26,7 +24,7 @@ async function openAccountStore(services, userId, session) {
 async function eraseAccount(services, userId) {
   await eraseScope(services.storage, getAccountScope(userId));
   await Promise.all([
-    services.imageCache.clear(),
+    services.fileCache.clear(),
     ...ACCOUNT_SLICES.map((persistence) => persistence.erase?.(services, userId)),
   ]);
 }
@@ -41,6 +39,7 @@ export async function openSavedSession(services) {
 
   // The iOS keychain outlasts an uninstall. A token without its stored profile is from an earlier installation.
   await store.close();
+  await services.secureStore.deleteItemAsync(CREDENTIALS_KEY);
   return openSignedOutStore(services);
 }
 
@@ -50,23 +49,28 @@ export async function openNewSession(services, { token, user }) {
   return openAccountStore(services, user.id, { token, user });
 }
 
-async function openNextStore(services, store, action) {
-  await store.close();
-  if (signedIn.match(action)) return openNewSession(services, action.payload);
-
-  const reason = action.payload;
-  const state = store.getState();
+async function endSession(services, state, reason) {
   const user = selectCurrentUser(state);
   // The member did not choose to leave, so unsent work stays for the same account's next sign-in.
   const keepsUnsentWork = (reason === "expired" || reason === "banned") && selectHasUnsentWork(state);
+
+  if (reason === "signed_out") await queueTokenRevocation(services, selectToken(state));
+  await services.secureStore.deleteItemAsync(CREDENTIALS_KEY);
   if (user && !keepsUnsentWork) await eraseAccount(services, user.id);
   return openSignedOutStore(services, reason);
 }
 
-/** Calls `onChange` with a promise of the next store when the session of `store` starts or ends. */
+/** Closes `store` when a session starts or ends in it, and calls `onChange` with a promise of the next store. */
 export function watchSession(services, store, onChange) {
   store.startListening({
-    matcher: isAnyOf(sessionEnded, (action) => signedIn.match(action) && action.payload.user !== null),
-    effect: (action) => onChange(openNextStore(services, store, action)),
+    predicate: (action) => signedIn.match(action) && action.payload.user !== null,
+    effect: ({ payload: session }) => onChange(store.close().then(() => openNewSession(services, session))),
+  });
+  store.startListening({
+    actionCreator: sessionEnded,
+    effect: ({ payload: reason }, { getOriginalState }) => {
+      const state = getOriginalState();
+      onChange(store.close().then(() => endSession(services, state, reason)));
+    },
   });
 }

@@ -36,6 +36,7 @@ export const sessionSlice = createSlice({
   selectors: {
     selectToken: (state) => state.token,
     selectCurrentUser: (state) => state.user,
+    selectIsSignedIn: (state) => state.user !== null,
     selectEndReason: (state) => state.endReason,
   },
 });
@@ -43,4 +44,4 @@ export const sessionSlice = createSlice({
 export const sessionPersistence = { slice: sessionSlice, transientFields: ["token", "endReason"] };
 
 export const { signedIn, sessionEnded } = sessionSlice.actions;
-export const { selectToken, selectCurrentUser, selectEndReason } = sessionSlice.selectors;
+export const { selectToken, selectCurrentUser, selectIsSignedIn, selectEndReason } = sessionSlice.selectors;

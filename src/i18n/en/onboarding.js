@@ -1,1 +1,39 @@
-export default {};
+export default {
+  step: "Step {{step}} of {{total}}",
+  welcome: {
+    tagline: "Love talk you can't have with people who know you.",
+    promise: "No real name, contacts or location. Ever.",
+    age: "I am 17 or older",
+    ageRequired: "Koyoi is for people aged 17 or older. Confirm your age to continue.",
+    email: "Continue with email",
+    passkey: "Use a passkey",
+    consent: "By continuing you accept the <terms>Terms</terms> and <privacy>Privacy\u00a0Policy</privacy>.",
+    accountDeleted: "Your account has been deleted.",
+  },
+  email: {
+    title: "What's your email?",
+    subtitle: "We'll send you a 6-digit code. No password needed.",
+    label: "Email",
+    privacy: "Nobody can see your address or find you by it, and our email never says what Koyoi is about.",
+    submit: "Send code",
+  },
+  code: {
+    title: "Check your inbox",
+    subtitle: "We sent a code to {{email}}.",
+    label: "6-digit code",
+    hint: "It works for 10 minutes. If it hasn't arrived, check your spam folder.",
+    resend: "Send a new code",
+    resendIn: "Send a new code in {{seconds}} s",
+    resent: "We sent you a new code.",
+  },
+  profile: {
+    title: "Pick your pen name",
+    subtitle: "Choose one that you use nowhere else.",
+    handle: "Handle",
+    handleHint: "3 to 20 letters, digits or underscores. You can't change it later.",
+    handleAvailable: "That handle is available.",
+    displayName: "Display name",
+    interests: "What do you like to read?",
+    submit: "Start reading",
+  },
+};

@@ -1,1 +1,39 @@
-export default {};
+export default {
+  step: "ステップ {{step}} / {{total}}",
+  welcome: {
+    tagline: "知り合いには話せない恋バナを、\n今宵ここで。",
+    promise: "本名・連絡先・位置情報は使いません",
+    age: "17歳以上です",
+    ageRequired: "Koyoiは17歳以上の方が対象です。年齢を確認してください。",
+    email: "メールで続ける",
+    passkey: "パスキーでログイン",
+    consent: "続けると、<terms>利用規約</terms>と<privacy>プライバシーポリシー</privacy>に同意したものとみなされます。",
+    accountDeleted: "アカウントを削除しました。",
+  },
+  email: {
+    title: "メールアドレスを入力",
+    subtitle: "6桁のコードをお送りします。パスワードは不要です。",
+    label: "メールアドレス",
+    privacy: "アドレスが公開されたり、検索に使われたりすることはありません。メールにアプリの内容は書かれません。",
+    submit: "コードを送信",
+  },
+  code: {
+    title: "メールをご確認ください",
+    subtitle: "{{email}} にコードを送信しました。",
+    label: "6桁のコード",
+    hint: "有効期限は10分です。届かないときは迷惑メールフォルダをご確認ください。",
+    resend: "コードを再送信",
+    resendIn: "再送信まで あと{{seconds}}秒",
+    resent: "新しいコードを送信しました",
+  },
+  profile: {
+    title: "ペンネームを決めよう",
+    subtitle: "ほかで使っていない名前がおすすめです。",
+    handle: "ユーザーID",
+    handleHint: "英数字と _ で3〜20文字。あとから変更はできません。",
+    handleAvailable: "このユーザーIDは使えます。",
+    displayName: "表示名",
+    interests: "読みたいジャンルは？",
+    submit: "はじめる",
+  },
+};

@@ -1,0 +1,51 @@
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { useDispatch, useSelector } from "react-redux";
+
+import { useServices } from "../../context/ServicesContext";
+import { selectIsLocked, selectShouldPrompt, verifyOwner } from "../../store/appLockSlice";
+import { selectAppState } from "../../store/deviceSlice";
+import { selectIsAppLockEnabled } from "../../store/preferencesSlice";
+import { selectIsSignedIn } from "../../store/sessionSlice";
+import PrivacyOverlay from "./PrivacyOverlay";
+
+/** Covers `children` in the app switcher and while the app is locked. They stay mounted, so no work is lost. */
+export default function PrivacyGuard({ children }) {
+  const { t } = useTranslation("settings");
+  const dispatch = useDispatch();
+  const { screenProtection } = useServices();
+  const isLockEnabled = useSelector(selectIsAppLockEnabled);
+  const isLocked = useSelector(selectIsLocked);
+  const shouldPrompt = useSelector(selectShouldPrompt);
+  const isInactive = useSelector((state) => selectIsSignedIn(state) && selectAppState(state) !== "active");
+  const promptMessage = t("appLock.unlockPrompt");
+  const isCovered = isLocked || isInactive;
+
+  useEffect(() => {
+    screenProtection.setEnabled(isLockEnabled);
+  }, [screenProtection, isLockEnabled]);
+
+  useEffect(() => {
+    if (isLocked) Keyboard.dismiss();
+  }, [isLocked]);
+
+  useEffect(() => {
+    if (shouldPrompt) dispatch(verifyOwner(promptMessage));
+  }, [dispatch, shouldPrompt, promptMessage]);
+
+  return (
+    <>
+      <View style={[styles.content, isCovered && styles.covered]} aria-hidden={isCovered} collapsable={false}>
+        {children}
+      </View>
+      {isCovered ? <PrivacyOverlay isLocked={isLocked} onUnlock={() => dispatch(verifyOwner(promptMessage))} /> : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  // The overlay's own window can appear a frame later than the content.
+  covered: { opacity: 0 },
+});

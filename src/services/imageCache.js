@@ -1,5 +1,0 @@
-import { Image } from "expo-image";
-
-export const imageCache = {
-  clear: () => Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]),
-};
