@@ -5,6 +5,8 @@ import { withAlpha } from "../../theme/tokens";
 import BackgroundPanel from "../ui/BackgroundPanel";
 import Gradient from "../ui/Gradient";
 
+export const EVENT_ARTWORK_HEIGHT = 136;
+
 const DEFAULT_BACKGROUND_ID = "fireworks";
 const SCRIM_COLOR = "#140f24";
 // Keeps white text readable on any photo.

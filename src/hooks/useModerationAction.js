@@ -1,0 +1,37 @@
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import { useTranslation } from "react-i18next";
+
+import { useCreateModerationActionMutation } from "../api/moderation";
+import { useToast } from "../context/ToastContext";
+import { getErrorMessage } from "../i18n/errorMessages";
+import useConfirm from "./useConfirm";
+
+const ACCOUNT_ACTIONS = ["ban", "unban"];
+
+/**
+ * Returns `applyAction(action)`, which asks for confirmation and then acts on `target`, a reported target or a
+ * history record, and `pendingAction`, the action whose request is in flight.
+ */
+export default function useModerationAction(target) {
+  const { t } = useTranslation("moderation");
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const [createAction, { isLoading, originalArgs }] = useCreateModerationActionMutation();
+
+  async function applyAction(action) {
+    const wording = ACCOUNT_ACTIONS.includes(action) && !target.author ? `${action}_anonymous` : action;
+    const isConfirmed = await confirm({
+      title: t(`confirmations.${wording}.title`, { handle: target.author?.handle }),
+      message: t(`confirmations.${wording}.message`),
+      confirmLabel: t(`actions.${action}`),
+      destructive: action === "ban",
+    });
+    if (!isConfirmed) return;
+
+    const { target_type, target_id } = target;
+    const { error } = await createAction({ moderationActionCreation: { target_type, target_id, action } });
+    if (error) showToast({ icon: CircleAlert, message: getErrorMessage(error) });
+  }
+
+  return { applyAction, pendingAction: isLoading ? originalArgs.moderationActionCreation.action : null };
+}
