@@ -42,8 +42,8 @@ BEGIN
     RAISE invalid_parameter_value USING MESSAGE = 'description must have at most 1000 characters';
   ELSIF hashtag !~ '^[^\s　]{1,30}$' THEN
     RAISE invalid_parameter_value USING MESSAGE = 'hashtag must have 1 to 30 characters and no whitespace';
-  ELSIF ends_at >= '9999-01-01' OR starts_at < '2000-01-01' THEN
-    RAISE invalid_parameter_value USING MESSAGE = 'starts_at and ends_at must fall in the years 2000 to 9998';
+  ELSIF ends_at >= '3000-01-01' OR starts_at < '2000-01-01' THEN
+    RAISE invalid_parameter_value USING MESSAGE = 'starts_at and ends_at must fall in the years 2000 to 2999';
   END IF;
 
   INSERT INTO events (title, description, hashtag, category, starts_at, ends_at)
