@@ -2,9 +2,11 @@ import "./styles.css";
 
 import { maybeCompleteAuthSession } from "expo-web-browser";
 
+import { datePicker } from "./datePicker";
 import { fileCache } from "./fileCache";
 import { localAuthentication } from "./localAuthentication";
 import { network } from "./network";
+import { notifications } from "./notifications";
 import { photoFiles } from "./photoFiles";
 import { secureStore } from "./secureStore";
 import { sharing } from "./sharing";
@@ -15,9 +17,11 @@ maybeCompleteAuthSession();
 
 /** Stand-ins for the services that a browser lacks. */
 export const browserServices = {
+  datePicker,
   fileCache,
   localAuthentication,
   network,
+  notifications,
   photoFiles,
   secureStore,
   sharing,

@@ -57,7 +57,10 @@ export const scene = test.extend({
   capture: async ({ openApp: _openApp }, use, { project }) => {
     await use(async (page, name) => {
       await page.waitForTimeout(SETTLE_DELAY_MS);
-      await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, project.name, `${name}.png`) });
+      await page.screenshot({
+        path: path.join(OUTPUT_DIRECTORY, project.name, `${name}.png`),
+        style: "[data-testid=dev-control] { display: none !important }",
+      });
     });
   },
 });

@@ -3,6 +3,7 @@ import Gavel from "lucide-react-native/icons/gavel";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
+import PushPreferences from "../components/notification/PushPreferences";
 import AboutSettings from "../components/settings/AboutSettings";
 import AccountSettings from "../components/settings/AccountSettings";
 import DisplaySettings from "../components/settings/DisplaySettings";
@@ -28,6 +29,7 @@ export default function SettingsScreen({ navigation }) {
         ) : null}
       </RowGroup>
       <PrivacySettings />
+      <PushPreferences />
       <DisplaySettings />
       <AboutSettings />
       <AccountSettings />

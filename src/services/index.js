@@ -1,13 +1,17 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as SecureStore from "expo-secure-store";
 
+import { billing } from "./billing";
 import { browser } from "./browser";
+import { datePicker } from "./datePicker";
 import { fileCache } from "./fileCache";
 import { localAuthentication } from "./localAuthentication";
 import { network } from "./network";
+import { notifications } from "./notifications";
 import { passkeyBrowser } from "./passkeyBrowser";
 import { photoFiles } from "./photoFiles";
 import { photoPicker } from "./photoPicker";
+import { push } from "./push";
 import { screenProtection } from "./screenProtection";
 import { sharing } from "./sharing";
 import { systemSettings } from "./systemSettings";
@@ -16,18 +20,23 @@ import { systemSettings } from "./systemSettings";
 export function createServices({ apiUrl }) {
   return {
     apiUrl,
+    billing,
     browser,
+    datePicker,
     fetch: (...args) => fetch(...args),
     fileCache,
     localAuthentication,
     network,
+    notifications,
     passkeyBrowser,
     photoFiles,
     photoPicker,
+    push,
     screenProtection,
     secureStore: SecureStore,
     sharing,
     storage: AsyncStorage,
     systemSettings,
+    WebSocket,
   };
 }

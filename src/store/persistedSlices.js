@@ -1,6 +1,8 @@
 import { accountPreferencesPersistence } from "./accountPreferencesSlice";
+import { calendarPersistence } from "./calendar/calendarSlice";
 import { draftPersistence } from "./draftSlice";
 import { entitlementPersistence } from "./entitlementSlice";
+import { notificationPersistence } from "./notificationSlice";
 import { outboxPersistence } from "./outboxSlice";
 import { preferencesPersistence } from "./preferencesSlice";
 import { recentSearchesPersistence } from "./recentSearchesSlice";
@@ -17,6 +19,8 @@ export const ACCOUNT_SLICES = [
   entitlementPersistence,
   outboxPersistence,
   draftPersistence,
+  calendarPersistence,
+  notificationPersistence,
 ];
 
 /** Whether signing out would erase something that the server does not have. */

@@ -9,6 +9,11 @@ import { selectCurrentUser, selectToken, sessionEnded, sessionSlice, signedIn } 
 
 const CREDENTIALS_KEY = "credentials";
 
+/** @returns {Promise<{token: string, userId: string} | null>} */
+export async function loadCredentials({ secureStore }) {
+  return JSON.parse(await secureStore.getItemAsync(CREDENTIALS_KEY));
+}
+
 async function openSignedOutStore(services, endReason = null) {
   const deviceState = await loadScope(services.storage, DEVICE_SCOPE);
   const storedState = { ...deviceState, session: sessionSlice.getInitialState() };
@@ -31,7 +36,7 @@ async function eraseAccount(services, userId) {
 
 /** Opens the store of the session that the device holds, without a request. */
 export async function openSavedSession(services) {
-  const credentials = JSON.parse(await services.secureStore.getItemAsync(CREDENTIALS_KEY));
+  const credentials = await loadCredentials(services);
   if (!credentials) return openSignedOutStore(services);
 
   const store = await openAccountStore(services, credentials.userId, { token: credentials.token });

@@ -7,7 +7,6 @@ export default {
   version: "Koyoi {{version}}",
   storageFailed: "Couldn't save on this phone. Free up some space to keep your drafts.",
   premium: { title: "Premium", until: "Until {{date}}", inactive: "Not subscribed" },
-  reminderTitles: { title: "Show titles in reminders", subtitle: "They can appear on your lock screen" },
   appLock: {
     title: "App lock",
     subtitle: "Face ID, fingerprint or passcode",

@@ -7,7 +7,6 @@ export default {
   version: "Koyoi {{version}}",
   storageFailed: "端末に保存できませんでした。下書きを残すには空き容量を増やしてください。",
   premium: { title: "プレミアム", until: "{{date}}まで", inactive: "未登録" },
-  reminderTitles: { title: "通知に予定名を表示", subtitle: "ロック画面にも表示されます" },
   appLock: {
     title: "アプリロック",
     subtitle: "顔認証・指紋・パスコード",
