@@ -27,6 +27,7 @@ func newFakes(ctx context.Context, db *gorm.DB) (fakes, error) {
 func (f fakes) buildServices() app.Services {
 	var services app.Services
 	services.Mailer = f.mailer
+	services.IsRedirectAllowed = isRedirectAllowed
 	services.PushSenders = f.push.Senders()
 	services.Stores = billing.Stores{api.PlatformIos: f.store, api.PlatformAndroid: f.store}
 	return services

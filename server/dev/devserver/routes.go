@@ -29,6 +29,7 @@ func registerDevRoutes(instance *app.App, fakes fakes) {
 		ExposeHeaders: []string{echo.HeaderRetryAfter},
 		MaxAge:        3600,
 	}))
+	instance.Echo.Use(redirectPasskeyPage)
 	instance.Echo.POST("/dev/sessions", func(c *echo.Context) error { return createSession(c, instance) })
 	instance.Echo.GET("/dev/mail", func(c *echo.Context) error { return getLatestCode(c, fakes) })
 	instance.Echo.GET("/dev/pushes", fakes.push.ListPushes)

@@ -18,13 +18,15 @@ import (
 func HandleError(c *echo.Context, err error) {
 	appError := classify(err)
 	header := c.Response().Header()
+	logger := c.Logger().With("route", c.Path(), "request_id", header.Get(echo.HeaderXRequestID))
 
-	hasClientLeft := errors.Is(c.Request().Context().Err(), context.Canceled) && errors.Is(err, context.Canceled)
-	if appError.StatusCode() >= http.StatusInternalServerError && !hasClientLeft {
-		c.Logger().Error("request failed", "route", c.Path(), "request_id", header.Get(echo.HeaderXRequestID), "error", err)
-	}
 	if response, _ := echo.UnwrapResponse(c.Response()); response != nil && response.Committed {
-		return
+		logger.Warn("response interrupted", "error", err)
+		panic(http.ErrAbortHandler) // Dropping the connection keeps a truncated download from looking complete.
+	}
+	hasClientLeft := errors.Is(err, context.Canceled)
+	if appError.StatusCode() >= http.StatusInternalServerError && !hasClientLeft {
+		logger.Error("request failed", "error", err)
 	}
 
 	body := api.Error{Code: appError.Code, Message: appError.Message}
@@ -35,7 +37,7 @@ func HandleError(c *echo.Context, err error) {
 		header.Set(echo.HeaderRetryAfter, strconv.Itoa(int(math.Ceil(appError.RetryAfter.Seconds()))))
 	}
 	if err := c.JSON(appError.StatusCode(), body); err != nil {
-		c.Logger().Debug("error response was not delivered", "error", err)
+		logger.Debug("error response was not delivered", "error", err)
 	}
 }
 

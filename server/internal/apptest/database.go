@@ -3,10 +3,8 @@ package apptest
 import (
 	"cmp"
 	"context"
-	"crypto/sha256"
 	"database/sql"
 	"fmt"
-	"io/fs"
 	"net/url"
 	"os"
 	"strings"
@@ -76,19 +74,7 @@ var prepareCluster = sync.OnceValues(func() (pgtestdb.Config, error) {
 type migrator struct{}
 
 func (migrator) Hash() (string, error) {
-	names, err := fs.Glob(database.Migrations, "migrations/*")
-	if err != nil {
-		return "", err
-	}
-	hash := sha256.New()
-	for _, name := range names {
-		content, err := database.Migrations.ReadFile(name)
-		if err != nil {
-			return "", err
-		}
-		hash.Write(content)
-	}
-	return fmt.Sprintf("%x", hash.Sum(nil)), nil
+	return database.HashMigrations()
 }
 
 func (migrator) Migrate(ctx context.Context, _ *sql.DB, template pgtestdb.Config) error {

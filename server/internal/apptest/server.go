@@ -21,6 +21,7 @@ import (
 	"koyoi.app/server/dev/fake"
 	"koyoi.app/server/internal/app"
 	"koyoi.app/server/internal/config"
+	"koyoi.app/server/internal/passkey"
 )
 
 // Option changes the configuration or the services before an instance starts.
@@ -68,7 +69,9 @@ func New(t testing.TB, options ...Option) *Server {
 		"SMTP_FROM":          "signin@example.com",
 	})
 	require.NoError(t, err)
-	services := app.Services{AccountServices: app.AccountServices{Mailer: fake.NewMailer(io.Discard)}}
+	var services app.Services
+	services.Mailer = fake.NewMailer(io.Discard)
+	services.IsRedirectAllowed = passkey.IsAppRedirect
 	return start(t, cfg, services, options)
 }
 

@@ -30,6 +30,12 @@ func IsForeignKeyViolation(err error) bool {
 	return HasSQLState(err, "23503")
 }
 
+// IsInvalidValue reports whether PostgreSQL cannot store a value, such as NUL inside jsonb.
+func IsInvalidValue(err error) bool {
+	pgError, ok := errors.AsType[*pgconn.PgError](err)
+	return ok && pgError.Code[:2] == "22"
+}
+
 // HasSQLState reports whether PostgreSQL raised err with the given SQLSTATE.
 func HasSQLState(err error, sqlState string) bool {
 	pgError, ok := errors.AsType[*pgconn.PgError](err)
