@@ -5,13 +5,12 @@ import (
 	"context"
 	"encoding/json"
 	"fmt"
-	"image/jpeg"
 	"io"
-	"mime/multipart"
 	"net/http"
 	"net/http/httptest"
 
 	"koyoi.app/server/dev/seed/scene"
+	"koyoi.app/server/dev/uploadform"
 	"koyoi.app/server/internal/api"
 )
 
@@ -33,29 +32,13 @@ func (s *seeder) uploadScene(ctx context.Context, handle string, purpose api.Med
 	if name == "" {
 		return nil, nil
 	}
-	picture, err := scene.Draw(name)
+	file, err := scene.GetJPEG(name)
 	if err != nil {
 		return nil, err
 	}
-
-	var body bytes.Buffer
-	form := multipart.NewWriter(&body)
-	if err := form.WriteField("purpose", string(purpose)); err != nil {
-		return nil, err
-	}
-	file, err := form.CreateFormFile("file", name+".jpg")
-	if err != nil {
-		return nil, err
-	}
-	if err := jpeg.Encode(file, picture, &jpeg.Options{Quality: 95}); err != nil {
-		return nil, err
-	}
-	if err := form.Close(); err != nil {
-		return nil, err
-	}
-
+	contentType, body := uploadform.Encode(purpose, file)
 	var image api.Image
-	err = s.send(handle, newRequest(ctx, http.MethodPost, "/media", form.FormDataContentType(), &body), &image)
+	err = s.send(handle, newRequest(ctx, http.MethodPost, "/media", contentType, bytes.NewReader(body)), &image)
 	return &image.URL, err
 }
 

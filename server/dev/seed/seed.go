@@ -1,5 +1,5 @@
 // Package seed fills an empty development database with fictional members and stories. It calls the HTTP API as those
-// members would, and uses SQL only to move the results into the past.
+// members would, and uses SQL only for likes and to move the results into the past.
 package seed
 
 import (

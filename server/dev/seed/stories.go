@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"context"
 	"fmt"
+	"math/rand/v2"
 	"net/http"
 	"slices"
 	"time"
@@ -13,6 +14,12 @@ import (
 	"koyoi.app/server/internal/api"
 	"koyoi.app/server/internal/model"
 )
+
+// One statement per story replaces about a thousand requests in all.
+const likeSQL = `
+	WITH inserted AS (INSERT INTO likes (post_id, user_id) SELECT ?, id FROM users WHERE id IN ? RETURNING *)
+	SELECT create_notification('like', posts.author_id, inserted.user_id, posts.id)
+	FROM inserted JOIN posts ON posts.id = inserted.post_id`
 
 func (st story) getID() uuid.UUID {
 	return deriveID(st.Body)
@@ -26,16 +33,14 @@ func (s *seeder) createStory(ctx context.Context, story story) error {
 	if err := s.createPost(ctx, story); err != nil {
 		return err
 	}
-	postPath := "/posts/" + story.getID().String()
-	for _, handle := range s.selectLikers(story) {
-		if err := s.call(ctx, handle, http.MethodPut, postPath+"/like", nil, nil); err != nil {
-			return err
-		}
+	if err := s.DB.WithContext(ctx).Exec(likeSQL, story.getID(), s.selectLikerIDs(story)).Error; err != nil {
+		return fmt.Errorf("insert likes: %w", err)
 	}
+	commentsPath := "/posts/" + story.getID().String() + "/comments"
 	for index, comment := range story.Comments {
 		for handle, body := range comment {
 			creation := api.CommentCreation{ID: story.getCommentID(index), Body: body}
-			if err := s.call(ctx, handle, http.MethodPost, postPath+"/comments", creation, nil); err != nil {
+			if err := s.call(ctx, handle, http.MethodPost, commentsPath, creation, nil); err != nil {
 				return err
 			}
 		}
@@ -73,16 +78,17 @@ func (s *seeder) createPost(ctx context.Context, story story) error {
 	return s.DB.WithContext(ctx).Model(&model.Post{}).Where("id = ?", story.getID()).Updates(changes).Error
 }
 
-// selectLikers returns the same arbitrary handles for a story in every run.
-func (s *seeder) selectLikers(story story) []string {
-	var handles []string
-	for _, member := range s.Members {
-		if member.Handle != story.Author && !member.IsDisruptive {
-			handles = append(handles, member.Handle)
+// selectLikerIDs returns the same arbitrary members for a story in every run.
+func (s *seeder) selectLikerIDs(story story) []uuid.UUID {
+	members := slices.Clone(s.Members)
+	rand.New(rand.NewPCG(uint64(story.getID().ID()), 0)).Shuffle(len(members), func(a, b int) {
+		members[a], members[b] = members[b], members[a]
+	})
+	var ids []uuid.UUID
+	for _, member := range members {
+		if len(ids) < story.Likes && member.Handle != story.Author && !member.IsDisruptive {
+			ids = append(ids, s.accountByHandle[member.Handle].id)
 		}
 	}
-	slices.SortFunc(handles, func(a, b string) int {
-		return cmp.Compare(deriveID(story.Body+a).ID(), deriveID(story.Body+b).ID())
-	})
-	return handles[:min(story.Likes, len(handles))]
+	return ids
 }

@@ -338,6 +338,13 @@ stories:
     body: Third date on Friday and he is picking me up from my flat. Do I put the life-size cardboard cut-out in the wardrobe, or is it better that they meet early?
     comments:
       - late_train: Whatever you do, don't let him find it in the wardrobe.
+  - author: koyoi_premium
+    age: 490h
+    category: advice
+    likes: 6
+    body: Couples on opposite schedules, what keeps you feeling like a couple? We have a notebook on the kitchen table, and so far it is mostly drawings of bread.
+    comments:
+      - clementine: Watch the same episode separately and leave your reactions with timestamps.
   - author: auntie_bea
     age: 530h
     category: seeking
@@ -373,6 +380,22 @@ stories:
     category: other
     likes: 4
     body: New here. All my friends know each other, and they all know him, so I have had nowhere to put this. Hello. There is a librarian.
+  - author: clementine
+    age: 920h
+    category: mutual
+    background: ocean
+    likes: 9
+    body: He sets his alarm for 3 a.m. so that he can say good luck before my exams, then claims he was up anyway.
+  - author: front_row_fern
+    age: 950h
+    category: oshi
+    likes: 7
+    body: My mum asked when I'm going to bring home someone real. Then she borrowed one album for the car. She now has a favourite, and opinions about his hair.
+  - author: late_train
+    age: 980h
+    category: one_sided
+    likes: 8
+    body: I know the exact sound of his bike lock. This is not a skill I can put on anything.
   # The longest story that the API accepts, for checking layouts.
   - author: longest_handle_20chr
     age: 1000h
@@ -392,7 +415,7 @@ stories:
 
       He had been on his way to a job interview. I did not find that out for two years. When I asked why he never said, he looked honestly puzzled and told me that he had been holding the cake.
 
-      He is asleep beside me now with a book on his chest, still on that page.
+      He is asleep beside me now with that very same book on his chest, still open at the same page.
     comments:
       - maple_and_co: Worth every word.
       - longest_handle_20chr: Thank you! This is the abridged version. I left out the business with the swan, the second taxi and most of what my mother said.

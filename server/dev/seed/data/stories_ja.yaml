@@ -315,3 +315,24 @@ stories:
     category: seeking
     likes: 5
     body: ひとりでも十分楽しい。それでも、スーパーで大根が一本まるごと安い日には、誰かと暮らしたいなと思う。
+  - author: shiori_to
+    age: 935h
+    category: secret
+    likes: 7
+    body: 会社の飲み会で「同居人さんと仲いいよね」と言われるたびに、心の中で「はい、世界一」と答えている。
+  - author: komugi_mama
+    age: 965h
+    category: married
+    background: dusk
+    likes: 10
+    body: プロポーズの言葉は忘れたのに、そのとき夫の靴下が左右ちがったことは一生覚えている。
+  - author: kinako_mochi
+    age: 1020h
+    category: mutual
+    likes: 6
+    body: 夜行バスが出るとき、彼はいつも見えなくなるまで手を振る。カーテンが閉まっていて私の席がわからないので、毎回バス全体に振っている。
+  - author: penlight_mio
+    age: 1050h
+    category: oshi
+    likes: 5
+    body: はじめまして。職場では無趣味で通していますが、有給の日付とツアー日程が完全に一致していることに、そろそろ気づかれそうです。

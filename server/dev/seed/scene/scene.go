@@ -2,29 +2,47 @@
 package scene
 
 import (
+	"bytes"
 	"fmt"
-	"image"
+	"image/jpeg"
 	"math"
+	"sync"
+
+	"github.com/disintegration/imaging"
 )
 
-var drawByName = map[string]func(canvas){
-	"city":      drawCity,
-	"fireworks": drawFireworks,
-	"hills":     drawHills,
-	"moon":      drawMoon,
-	"sea":       drawSea,
-	"stars":     drawStars,
+const (
+	// At this size the server's list variant needs no resizing, which keeps seeding quick.
+	outputSide  = 800
+	jpegQuality = 95
+)
+
+var renderByName = map[string]func() ([]byte, error){
+	"city":      renderOnce(drawCity),
+	"fireworks": renderOnce(drawFireworks),
+	"hills":     renderOnce(drawHills),
+	"moon":      renderOnce(drawMoon),
+	"sea":       renderOnce(drawSea),
+	"stars":     renderOnce(drawStars),
 }
 
-// Draw returns the named scene, which is the same on every call.
-func Draw(name string) (image.Image, error) {
-	draw, isKnown := drawByName[name]
+// GetJPEG returns the named scene as a JPEG file.
+func GetJPEG(name string) ([]byte, error) {
+	render, isKnown := renderByName[name]
 	if !isKnown {
 		return nil, fmt.Errorf("scene %q does not exist", name)
 	}
-	picture := newCanvas()
-	draw(picture)
-	return picture.RGBA, nil
+	return render()
+}
+
+func renderOnce(draw func(canvas)) func() ([]byte, error) {
+	return sync.OnceValues(func() ([]byte, error) {
+		picture := newCanvas()
+		draw(picture)
+		var file bytes.Buffer
+		err := jpeg.Encode(&file, imaging.Fit(picture.RGBA, outputSide, outputSide, imaging.Linear), &jpeg.Options{Quality: jpegQuality})
+		return file.Bytes(), err
+	})
 }
 
 func drawSea(c canvas) {
