@@ -413,7 +413,7 @@ stories:
 
       We pulled in at ten past nine. The wedding was at eleven. He carried the cake to the taxi, and then, since it seemed unwise to transfer it, he got into the taxi. He carried it into the hall. My mother took him for the baker and told him off. He apologised, repaired the icing with a butter knife, and was given a seat at table six, where he is visible in eleven photographs, wearing yesterday's shirt.
 
-      He had been on his way to a job interview. I did not find that out for two years. When I asked why he never said, he looked honestly puzzled and told me that he had been holding the cake.
+      He had been on his way to a job interview. I did not find this out for a decade. When I asked why he never said, he looked honestly puzzled and told me that he had been holding the cake.
 
       He is asleep beside me now with that very same book on his chest, still open at the same page.
     comments:
