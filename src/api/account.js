@@ -35,7 +35,6 @@ export const {
   useDeleteMeMutation,
   useDownloadExportMutation,
   useGetHandleAvailabilityQuery,
-  useGetMeQuery,
   useStartSignInMutation,
   useVerifySignInMutation,
 } = accountApi;

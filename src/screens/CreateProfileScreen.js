@@ -1,22 +1,17 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useRef } from "react";
-import { useController, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import { z } from "zod/v3";
 
 import { useCreateMeMutation } from "../api/account";
 import HandleField from "../components/onboarding/HandleField";
 import OnboardingStep from "../components/onboarding/OnboardingStep";
+import InterestsField from "../components/profile/InterestsField";
 import Button from "../components/ui/Button";
-import CategoryPicker from "../components/ui/CategoryPicker";
+import FormTextField from "../components/ui/FormTextField";
 import RequestError from "../components/ui/RequestError";
-import SectionLabel from "../components/ui/SectionLabel";
-import TextField from "../components/ui/TextField";
 import { selectToken, sessionEnded, signedIn } from "../store/sessionSlice";
-import { SPACING } from "../theme/tokens";
-import { countCharacters } from "../utils/graphemes";
 import { displayNameSchema, handleSchema, TEXT_LIMITS } from "../utils/schemas";
 
 const FORM_OPTIONS = {
@@ -24,7 +19,6 @@ const FORM_OPTIONS = {
     z.object({ handle: handleSchema, display_name: displayNameSchema, interests: z.array(z.string()) }),
   ),
   defaultValues: { handle: "", display_name: "", interests: [] },
-  mode: "onTouched",
 };
 
 export default function CreateProfileScreen() {
@@ -32,10 +26,7 @@ export default function CreateProfileScreen() {
   const dispatch = useDispatch();
   const token = useSelector(selectToken);
   const [createMe, request] = useCreateMeMutation();
-  const { control, handleSubmit, setError } = useForm(FORM_OPTIONS);
-  const displayName = useController({ control, name: "display_name" });
-  const { field: interests } = useController({ control, name: "interests" });
-  const displayNameRef = useRef(null);
+  const { control, handleSubmit, setError, setFocus } = useForm(FORM_OPTIONS);
 
   const submit = handleSubmit(async (profile) => {
     // The welcome screen lets nobody reach this step without confirming their age.
@@ -43,11 +34,6 @@ export default function CreateProfileScreen() {
     if (user) dispatch(signedIn({ token, user }));
     else if (error.code === "handle_taken") setError("handle", { message: "errors:handle_taken" });
   });
-
-  function toggleInterest(category) {
-    const others = interests.value.filter((interest) => interest !== category);
-    interests.onChange(interests.value.includes(category) ? others : [...others, category]);
-  }
 
   return (
     <OnboardingStep
@@ -62,26 +48,16 @@ export default function CreateProfileScreen() {
         </>
       }
     >
-      <HandleField control={control} onSubmitEditing={() => displayNameRef.current.focus()} />
-      <TextField
-        ref={displayNameRef}
+      <HandleField control={control} onSubmitEditing={() => setFocus("display_name")} />
+      <FormTextField
+        control={control}
+        name="display_name"
         label={t("profile.displayName")}
-        value={displayName.field.value}
-        onChangeText={displayName.field.onChange}
-        error={displayName.fieldState.error && t(displayName.fieldState.error.message)}
-        count={countCharacters(displayName.field.value)}
         limit={TEXT_LIMITS.displayName}
         autoComplete="off"
         enterKeyHint="done"
       />
-      <View style={styles.interests}>
-        <SectionLabel>{t("profile.interests")}</SectionLabel>
-        <CategoryPicker multiple layout="wrap" selected={interests.value} onSelect={toggleInterest} />
-      </View>
+      <InterestsField control={control} label={t("profile.interests")} />
     </OnboardingStep>
   );
 }
-
-const styles = StyleSheet.create({
-  interests: { gap: SPACING.sm },
-});

@@ -1,15 +1,15 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import EyeOff from "lucide-react-native/icons/eye-off";
-import { useController, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod/v3";
 
 import { useStartSignInMutation } from "../api/account";
 import OnboardingStep from "../components/onboarding/OnboardingStep";
 import Button from "../components/ui/Button";
+import FormTextField from "../components/ui/FormTextField";
 import Notice from "../components/ui/Notice";
 import RequestError from "../components/ui/RequestError";
-import TextField from "../components/ui/TextField";
 import { emailSchema } from "../utils/schemas";
 
 const resolver = zodResolver(z.object({ email: emailSchema }));
@@ -18,7 +18,6 @@ export default function SignInEmailScreen({ navigation }) {
   const { t, i18n } = useTranslation("onboarding");
   const [startSignIn, request] = useStartSignInMutation();
   const { control, handleSubmit, setError } = useForm({ resolver, defaultValues: { email: "" } });
-  const { field, fieldState } = useController({ control, name: "email" });
 
   const submit = handleSubmit(async ({ email }) => {
     if (request.isLoading) return;
@@ -39,13 +38,12 @@ export default function SignInEmailScreen({ navigation }) {
         </>
       }
     >
-      <TextField
+      <FormTextField
+        control={control}
+        name="email"
         label={t("email.label")}
         placeholder="name@example.com"
-        value={field.value}
-        onChangeText={field.onChange}
         onSubmitEditing={submit}
-        error={fieldState.error && t(fieldState.error.message)}
         autoFocus
         autoCapitalize="none"
         autoComplete="email"

@@ -13,6 +13,7 @@ export const fileCache = {
 
   async clear() {
     await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
-    Paths.cache.list().forEach((entry) => entry.delete());
+    // Entries that belong to the system cannot be deleted, and must not stop the others from being.
+    await Promise.allSettled(Paths.cache.list().map(async (entry) => entry.delete()));
   },
 };

@@ -4,6 +4,7 @@ import { baseApi } from "../api/baseApi";
 import { appLockSlice } from "./appLockSlice";
 import { addConnectionListeners } from "./connectionListeners";
 import { deviceSlice } from "./deviceSlice";
+import { addFeedCacheListeners, restoreCachedFeeds } from "./feedCache";
 import { pendingLikesSlice } from "./pendingLikesSlice";
 import { ACCOUNT_SLICES, DEVICE_SLICES } from "./persistedSlices";
 import { startAutosave } from "./persistence/autosave";
@@ -21,6 +22,7 @@ export function createStore({ services, scopes, storedState, session }) {
   const extra = { services, flushStorage: () => autosave.flush() };
   const listeners = createListenerMiddleware({ extra });
   addConnectionListeners(listeners.startListening);
+  addFeedCacheListeners(listeners.startListening);
 
   const store = configureStore({
     reducer: rootReducer,
@@ -31,6 +33,7 @@ export function createStore({ services, scopes, storedState, session }) {
         .prepend(listeners.middleware)
         .concat(baseApi.middleware),
   });
+  store.dispatch(restoreCachedFeeds());
   const autosave = startAutosave(store, services.storage, scopes, storedState);
 
   function close() {

@@ -2,6 +2,7 @@ import { accountPreferencesPersistence } from "./accountPreferencesSlice";
 import { calendarPersistence } from "./calendar/calendarSlice";
 import { draftPersistence } from "./draftSlice";
 import { entitlementPersistence } from "./entitlementSlice";
+import { feedCachePersistence } from "./feedCacheSlice";
 import { notificationPersistence } from "./notificationSlice";
 import { outboxPersistence } from "./outboxSlice";
 import { preferencesPersistence } from "./preferencesSlice";
@@ -21,6 +22,7 @@ export const ACCOUNT_SLICES = [
   draftPersistence,
   calendarPersistence,
   notificationPersistence,
+  feedCachePersistence,
 ];
 
 /** Whether signing out would erase something that the server does not have. */

@@ -5,10 +5,12 @@ import { BACKGROUNDS } from "../../theme/backgrounds";
 import { ON_DARK_ARTWORK } from "../../theme/tokens";
 import Gradient from "../ui/Gradient";
 
-// Quadratic steps by irrational numbers scatter the stars, and identically on every launch.
-const STARS = Array.from({ length: 64 }, (_, index) => ({
-  cx: `${((index * index * Math.SQRT2) % 1) * 100}%`,
-  cy: `${((index * Math.LN2) % 1) * 100}%`,
+const STAR_COUNT = 72;
+
+// Quadratic steps by an irrational number scatter the stars identically on every launch.
+const STARS = Array.from({ length: STAR_COUNT }, (_, index) => ({
+  cx: `${(((index + 2) ** 2 * Math.E) % 1) * 100}%`,
+  cy: `${((index + 0.5) / STAR_COUNT) * 100}%`,
   r: 0.6 + (index % 4) * 0.3,
   opacity: 0.25 + (index % 5) * 0.11,
 }));

@@ -1,4 +1,4 @@
-import { useGetMeQuery } from "../../api/account";
+import { useGetMeQuery } from "../../api/users";
 import useBillingSession from "../../hooks/useBillingSession";
 import useCalendarSync from "../../hooks/useCalendarSync";
 import useNotificationSetup from "../../hooks/useNotificationSetup";

@@ -29,8 +29,11 @@ function useHandleAvailability(text) {
 export default function HandleField({ control, onSubmitEditing }) {
   const { t } = useTranslation("onboarding");
   const { colors } = useTheme();
-  const { field, fieldState } = useController({ control, name: "handle" });
-  const availability = useHandleAvailability(field.value);
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name: "handle" });
+  const availability = useHandleAvailability(value);
   const errorKey = fieldState.error?.message ?? (availability === "taken" ? "errors:handle_taken" : null);
   const isAvailable = availability === "available" && !errorKey;
 
@@ -38,9 +41,9 @@ export default function HandleField({ control, onSubmitEditing }) {
     <TextField
       label={t("profile.handle")}
       prefix="@"
-      value={field.value}
-      onChangeText={field.onChange}
-      onBlur={field.onBlur}
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
       onSubmitEditing={onSubmitEditing}
       error={errorKey && t(errorKey)}
       hint={t(isAvailable ? "profile.handleAvailable" : "profile.handleHint")}
