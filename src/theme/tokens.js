@@ -63,7 +63,7 @@ export const DISPLAY_FONT = "Baloo2_800ExtraBold";
 export const MIN_TOUCH_SIZE = 44;
 
 /** Opacity of a colour used as the fill behind text of the same colour. */
-export const TINT_OPACITY = 0.12;
+export const TINT_OPACITY = 0.08;
 
 /** Appends `opacity` (0 to 1) to a six-digit hex colour. */
 export function withAlpha(hexColor, opacity) {
