@@ -7,38 +7,13 @@ import ReminderFields from "../components/calendar/ReminderFields";
 import ScheduleFields from "../components/calendar/ScheduleFields";
 import TagPicker from "../components/calendar/TagPicker";
 import Button from "../components/ui/Button";
+import FormTextField from "../components/ui/FormTextField";
 import Notice from "../components/ui/Notice";
 import Screen from "../components/ui/Screen";
 import StackHeader from "../components/ui/StackHeader";
-import TextField from "../components/ui/TextField";
 import useEntryEditor from "../hooks/useEntryEditor";
 import { getErrorMessage } from "../i18n/errorMessages";
-import { countCharacters } from "../utils/graphemes";
 import { TEXT_LIMITS } from "../utils/schemas";
-
-function EntryTextField({ control, name, ...fieldProps }) {
-  const { t } = useTranslation("calendar");
-
-  return (
-    <Controller
-      control={control}
-      name={name}
-      render={({ field, fieldState: { error } }) => (
-        <TextField
-          ref={field.ref}
-          label={t(`editor.${name}`)}
-          placeholder={t(`editor.${name}Placeholder`)}
-          value={field.value}
-          onChangeText={field.onChange}
-          onBlur={field.onBlur}
-          count={countCharacters(field.value)}
-          error={error && t(error.message)}
-          {...fieldProps}
-        />
-      )}
-    />
-  );
-}
 
 export default function CalendarEntryScreen({ route }) {
   const { t } = useTranslation("calendar");
@@ -72,10 +47,24 @@ export default function CalendarEntryScreen({ route }) {
         name="tag"
         render={({ field }) => <TagPicker value={field.value} onChange={selectTag} />}
       />
-      <EntryTextField control={control} name="title" limit={TEXT_LIMITS.entryTitle} returnKeyType="done" />
+      <FormTextField
+        control={control}
+        name="title"
+        label={t("editor.title")}
+        placeholder={t("editor.titlePlaceholder")}
+        limit={TEXT_LIMITS.entryTitle}
+        returnKeyType="done"
+      />
       <ScheduleFields control={control} />
       <ReminderFields control={control} />
-      <EntryTextField control={control} name="note" limit={TEXT_LIMITS.entryNote} multiline />
+      <FormTextField
+        control={control}
+        name="note"
+        label={t("editor.note")}
+        placeholder={t("editor.notePlaceholder")}
+        limit={TEXT_LIMITS.entryNote}
+        multiline
+      />
       <PhotoField control={control} />
       {original ? <Button icon={Trash2} label={t("editor.delete")} variant="danger" onPress={requestDeletion} /> : null}
     </Screen>
