@@ -3,7 +3,6 @@ package app
 import (
 	"context"
 
-	"koyoi.app/server/internal/api"
 	"koyoi.app/server/internal/config"
 )
 
@@ -34,13 +33,7 @@ type handlers struct {
 	contentHandlers
 	socialHandlers
 	trustHandlers
-	missingHandlers
 }
-
-type (
-	missingHandlers   struct{ missingOperations }
-	missingOperations struct{ api.StrictServerInterface }
-)
 
 func (a *App) wireFeatures(ctx context.Context) (err error) {
 	var all handlers

@@ -36,8 +36,7 @@ type authorizationRequest struct {
 type pageData struct {
 	IsRegistration bool
 	// ReturnURL is the redirect_uri with the state. It is empty for an invalid request, which is never redirected.
-	ReturnURL string
-	CancelURL template.URL
+	ReturnURL template.URL
 }
 
 // RegisterRoutes serves the hosted page and the two calls of its script, behind the given middleware.
@@ -60,11 +59,8 @@ func (h *Handler) showPage(c *echo.Context) error {
 	}
 
 	returnURL := request.RedirectURI + "?state=" + url.QueryEscape(c.QueryParam("state"))
-	page.Data = pageData{
-		IsRegistration: request.Ticket != "",
-		ReturnURL:      returnURL,
-		CancelURL:      template.URL(returnURL + "&error=access_denied"), // checkRequest has allowed its scheme.
-	}
+	// template.URL keeps the app's own scheme, which checkRequest has allowed, from being filtered out.
+	page.Data = pageData{IsRegistration: request.Ticket != "", ReturnURL: template.URL(returnURL)}
 	return page.Write(c.Response(), http.StatusOK)
 }
 

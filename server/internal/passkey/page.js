@@ -83,7 +83,7 @@ function showFailure(failure) {
 // A browser may refuse to open the app without a fresh tap, so the link stays on the page.
 function returnToApp(code) {
   const link = document.querySelector("#return");
-  link.href = document.querySelector("main").dataset.returnUrl + (code ? `&code=${code}` : "");
+  link.href += code ? `&code=${code}` : "";
   link.hidden = false;
   startButton.hidden = true;
   document.querySelector("#cancel").hidden = true;

@@ -1,5 +1,5 @@
 {{define "content"}}
-<main class="prompt" data-return-url="{{.Data.ReturnURL}}">
+<main class="prompt">
   <div class="prompt-message">
     <svg viewBox="0 0 24 24" aria-hidden="true">
       <circle cx="8" cy="16" r="5" />
@@ -11,8 +11,8 @@
   </div>
   {{if .Data.ReturnURL}}
   <button id="start" class="button">{{template "start" .}}</button>
-  <a id="return" class="button" hidden>{{template "return"}}</a>
-  <a id="cancel" class="button secondary" href="{{.Data.CancelURL}}">{{template "cancel"}}</a>
+  <a id="return" class="button" href="{{.Data.ReturnURL}}" hidden>{{template "return"}}</a>
+  <a id="cancel" class="button secondary" href="{{.Data.ReturnURL}}&amp;error=access_denied">{{template "cancel"}}</a>
   <script type="module" src="/static/passkey.js"></script>
   {{end}}
 </main>

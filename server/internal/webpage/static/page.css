@@ -148,7 +148,7 @@ nav a {
   padding: 24px 0;
 }
 
-.prompt :is(h1, .lead) {
+.prompt :is(h1, p) {
   text-wrap: balance;
   word-break: auto-phrase;
 }
