@@ -29,17 +29,17 @@ export default function QueuedPostComposer({ outboxId: id }) {
     return submitItem(id);
   }
 
-  function discardItem() {
-    dispatch(removeDraftPhotos(item.draft));
-    dispatch(outboxActions.itemDiscarded(id));
-  }
-
   const composer = useComposeForm({
     initialDraft: initialItem?.draft ?? EMPTY_DRAFT,
     initialError: initialItem?.error,
     onChange: (draft) => dispatch(outboxActions.itemEdited({ id, draft })),
     onSubmit: postDraft,
   });
+
+  function discardItem() {
+    dispatch(removeDraftPhotos(composer.form.getValues()));
+    dispatch(outboxActions.itemDiscarded(id));
+  }
 
   useEffect(() => {
     dispatch(outboxActions.itemLocked(id));

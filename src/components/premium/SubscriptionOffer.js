@@ -23,6 +23,7 @@ export default function SubscriptionOffer() {
   const [runningAction, setRunningAction] = useState(null);
   const [outcome, setOutcome] = useState(null);
   const product = products?.find(({ id }) => id === chosenId) ?? products?.[0];
+  const selectedId = product?.id;
   const isDisabled = !product || runningAction !== null;
 
   async function runAction(action, startRequest) {
@@ -43,7 +44,7 @@ export default function SubscriptionOffer() {
         label={t("purchase")}
         loading={runningAction === "purchase"}
         disabled={isDisabled}
-        onPress={() => runAction("purchase", () => billing.purchase(product.id))}
+        onPress={() => runAction("purchase", () => billing.purchase(selectedId))}
       />
       <Button
         variant="ghost"
@@ -60,7 +61,7 @@ export default function SubscriptionOffer() {
     <PremiumLayout headline={t("headline")} footer={footer}>
       <TermList
         products={products}
-        selectedId={product?.id}
+        selectedId={selectedId}
         disabled={runningAction !== null}
         onSelect={setChosenId}
         onRetry={reloadProducts}
