@@ -1,4 +1,5 @@
 import { act, render, screen, waitFor } from "@testing-library/react-native";
+import { AppState } from "react-native";
 import { Provider } from "react-redux";
 
 import App from "../App";
@@ -12,6 +13,15 @@ export function getStore() {
 
 export function navigate(name, params) {
   return act(async () => navigationRef.navigate(name, params));
+}
+
+/** Emits "active", "inactive" or "background" to the listeners that are registered with React Native's mock. */
+export function changeAppState(appState) {
+  const { calls, results } = AppState.addEventListener.mock;
+  const listeners = calls.filter(
+    ([type], index) => type === "change" && results[index].value.remove.mock.calls.length === 0,
+  );
+  return act(async () => listeners.forEach(([, listener]) => listener(appState)));
 }
 
 async function launchApp(services, route) {

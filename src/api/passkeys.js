@@ -11,7 +11,6 @@ async function runCeremony({ apiUrl, passkeyBrowser }, params) {
 
 const passkeysApi = generatedApi
   .enhanceEndpoints({
-    addTagTypes: ["Passkeys"],
     endpoints: {
       listPasskeys: { providesTags: ["Passkeys"] },
       deletePasskey: { invalidatesTags: ["Passkeys"] },
