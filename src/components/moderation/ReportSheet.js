@@ -1,16 +1,14 @@
-import CircleAlert from "lucide-react-native/icons/circle-alert";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useCreateReportMutation } from "../../api/moderation";
-import { getErrorMessage } from "../../i18n/errorMessages";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";
 import EmptyState from "../ui/EmptyState";
-import Notice from "../ui/Notice";
 import RadioIndicator from "../ui/RadioIndicator";
+import RequestError from "../ui/RequestError";
 import Row from "../ui/Row";
 import Sheet from "../ui/Sheet";
 
@@ -45,7 +43,7 @@ function ReportForm({ target, onClose }) {
       title={t(`report.title.${target.type}`)}
       footer={
         <>
-          {error ? <Notice tone="danger" icon={CircleAlert} message={getErrorMessage(error)} /> : null}
+          <RequestError error={error} onRetry={sendReport} />
           <Button label={t("report.send")} disabled={!selectedReason} loading={isLoading} onPress={sendReport} />
         </>
       }
