@@ -42,9 +42,9 @@ func TestStatusFiltersEventsByTheirPeriod(t *testing.T) {
 		api.EventStatusPast:     createEvent(moderator, -48*time.Hour),
 	}
 
-	for status, expected := range eventByStatus {
-		assert.Equal(t, status, expected.Status)
-		assert.Equal(t, []api.Event{expected}, listEvents(moderator, "?status="+string(status)))
+	for status, created := range eventByStatus {
+		assert.Equal(t, status, created.Status)
+		assert.Equal(t, []api.Event{created}, listEvents(moderator, "?status="+string(status)))
 	}
 }
 

@@ -129,3 +129,13 @@ func TestMarkingReadLeavesNotificationsAfterUntil(t *testing.T) {
 	notifications := hana.ListNotifications()
 	assert.Equal(t, []bool{false, true}, []bool{notifications[0].Read, notifications[1].Read})
 }
+
+func TestUnreadCountStopsAt100(t *testing.T) {
+	server := apptest.New(t)
+	hana := server.NewMember("hana")
+
+	server.Exec(`WITH followers AS (INSERT INTO users (handle) SELECT 'member_' || generate_series(1, 101) RETURNING id)
+		SELECT create_notification('follow', ?, id) FROM followers`, hana.ID)
+
+	assert.Equal(t, 100, hana.GetUnreadCount())
+}
