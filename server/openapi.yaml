@@ -644,6 +644,7 @@ paths:
       operationId: putPushToken
       tags: [push]
       summary: Register this session's push token
+      description: Answers 503 when the platform's push channel is not configured.
       requestBody:
         required: true
         content:
@@ -1378,7 +1379,7 @@ components:
       type: object
       required: [unread_count]
       properties:
-        unread_count: { type: integer }
+        unread_count: { type: integer, description: Counting stops at 1000. }
 
     NotificationRead:
       type: object
