@@ -5,15 +5,14 @@ import (
 	"image"
 	"image/color"
 	"image/jpeg"
-	"mime/multipart"
 	"net/http"
 	"os"
 	"testing"
 
 	"github.com/disintegration/imaging"
-	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"koyoi.app/server/dev/uploadform"
 	"koyoi.app/server/internal/api"
 )
 
@@ -27,17 +26,9 @@ func EncodeJPEG(t testing.TB, picture image.Image) []byte {
 
 // Upload sends file to POST /media.
 func (c *Client) Upload(purpose api.MediaPurpose, file []byte) *Response {
-	t := c.server.t
-	t.Helper()
-	var body bytes.Buffer
-	form := multipart.NewWriter(&body)
-	part, err := form.CreateFormFile("file", "photo.jpg")
-	assert.NoError(t, err)
-	_, err = part.Write(file)
-	assert.NoError(t, err)
-	assert.NoError(t, form.WriteField("purpose", string(purpose)))
-	assert.NoError(t, form.Close())
-	return c.Send(http.MethodPost, "/media", http.Header{"Content-Type": {form.FormDataContentType()}}, body.Bytes())
+	c.server.t.Helper()
+	contentType, body := uploadform.Encode(purpose, file)
+	return c.Send(http.MethodPost, "/media", http.Header{"Content-Type": {contentType}}, body)
 }
 
 // UploadImage uploads a gray 40×20 JPEG and requires success.

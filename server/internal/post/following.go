@@ -2,43 +2,53 @@ package post
 
 import (
 	"context"
+	"fmt"
 
 	"koyoi.app/server/internal/api"
+	"koyoi.app/server/internal/pagination"
 	"koyoi.app/server/internal/postpage"
 	"koyoi.app/server/internal/visibility"
 )
 
-// The predicate of the two partial indexes that this feed reads.
-const namedBeforeCursor = "posts.state = 'visible' AND NOT posts.is_anonymous AND " + postpage.BeforeCursor
+// Both ways of finding a page read these columns and rows from an index alone.
+const (
+	selectNamedPosts = `SELECT posts.id, posts.author_id, posts.created_at FROM posts
+		WHERE posts.state = 'visible' AND NOT posts.is_anonymous AND ` + postpage.BeforeCursor
+	selectFolloweePosts = selectNamedPosts + " AND posts.author_id = followees.followee_id " + postpage.NewestFirst
+)
 
-// recentPosts picks the followees' posts out of everyone's newest ones, which is the cheapest way to fill a page when
-// followees post often. Its bound costs about as much as postsByFollowee. IS TRUE makes PostgreSQL hash the followees
-// once and keep the index order, where a join would look each row up.
-const recentPosts = `(
-	SELECT posts.* FROM (
-		SELECT posts.* FROM posts WHERE ` + namedBeforeCursor + ` ` + postpage.NewestFirst + `
+var isAuthorVisible = visibility.UserCondition(postpage.ViewerID, "post_authors")
+
+// scanRecentPosts picks the followees' posts out of everyone's newest, which is cheapest when followees post often. It
+// gives up after 20 rows per followee, about the cost of mergeFolloweePosts. IS TRUE makes PostgreSQL hash the followees
+// once, where a join would look each row up.
+var scanRecentPosts = `
+	SELECT posts.id FROM (
+		` + selectNamedPosts + ` ` + postpage.NewestFirst + `
 		LIMIT (SELECT following_count * 20 FROM users WHERE id = @viewer_id)
-	) posts
+	) posts ` + visibility.PostAuthorJoin + `
 	WHERE (posts.author_id IN (SELECT followee_id FROM follows WHERE follower_id = @viewer_id)) IS TRUE
-) posts`
+		AND ` + isAuthorVisible + ` ` + postpage.NewestFirst + ` ` + postpage.Limit
 
-var followeePosts = `FROM posts WHERE posts.author_id = followees.followee_id AND ` + namedBeforeCursor + ` ` + postpage.NewestFirst
+// rankFollowees looks up each followee's newest post and keeps the followees who can appear on the page. OFFSET 0 keeps
+// the sort below the join, so that only those are checked for visibility.
+var rankFollowees = `
+	SELECT posts.author_id AS followee_id FROM (
+		SELECT posts.* FROM follows followees CROSS JOIN LATERAL (` + selectFolloweePosts + ` LIMIT 1) posts
+		WHERE followees.follower_id = @viewer_id ` + postpage.NewestFirst + ` OFFSET 0
+	) posts ` + visibility.PostAuthorJoin + `
+	WHERE ` + isAuthorVisible + ` ` + postpage.NewestFirst + ` ` + postpage.Limit
 
-// postsByFollowee costs one lookup per followee, however old their posts are. A page can only hold posts of the
-// followees whose newest posts are the most recent, so it reads on for those alone.
-var postsByFollowee = `(
-	SELECT posts.* FROM (
-		SELECT followees.followee_id FROM follows followees
-		JOIN users ON users.id = followees.followee_id
-		CROSS JOIN LATERAL (SELECT posts.created_at, posts.id ` + followeePosts + ` LIMIT 1) posts
-		WHERE followees.follower_id = @viewer_id AND ` + visibility.UserCondition(postpage.ViewerID, "users") + `
-		` + postpage.NewestFirst + ` ` + postpage.Limit + `
-	) followees
-	CROSS JOIN LATERAL (SELECT posts.* ` + followeePosts + ` ` + postpage.Limit + `) posts
-	` + postpage.NewestFirst + ` ` + postpage.Limit + `
-) posts`
+// mergeFolloweePosts costs one lookup per followee, however old their posts are.
+var mergeFolloweePosts = `
+	SELECT posts.id FROM (` + rankFollowees + `) followees
+	CROSS JOIN LATERAL (` + selectFolloweePosts + ` ` + postpage.Limit + `) posts
+	` + postpage.NewestFirst + ` ` + postpage.Limit
 
-var followingFeedQuery = postpage.BuildQuery(postsByFollowee, visibility.PostCondition(postpage.ViewerID))
+// coalesce runs the merge only when the scan has not filled the page.
+var followingFeedQuery = postpage.BuildQuery(fmt.Sprintf(
+	"posts.id = ANY (coalesce((SELECT array_agg(id) FROM (%s) scanned HAVING count(*) = %d), ARRAY(%s)))",
+	scanRecentPosts, pagination.QueryLimit, mergeFolloweePosts))
 
 // ListFollowingFeed lists the named posts of the users whom the caller follows.
 func (h *Handler) ListFollowingFeed(

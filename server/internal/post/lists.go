@@ -14,12 +14,12 @@ import (
 var (
 	listCondition = postpage.BeforeCursor + " AND " + visibility.PostCondition(postpage.ViewerID)
 
-	newFeedQuery      = postpage.BuildQuery("posts", listCondition)
-	categoryFeedQuery = postpage.BuildQuery("posts", "posts.category = @category AND "+listCondition)
-	eventPostsQuery   = postpage.BuildQuery("posts", "posts.event_id = @event_id AND "+listCondition)
-	userPostsQuery    = postpage.BuildQuery("posts", "posts.author_id = @user_id AND NOT posts.is_anonymous AND "+listCondition)
-	ownPostsQuery     = postpage.BuildQuery("posts",
-		"posts.author_id = @viewer_id AND "+postpage.BeforeCursor+" AND "+visibility.PostDetailCondition(postpage.ViewerID))
+	newFeedQuery      = postpage.BuildQuery(listCondition)
+	categoryFeedQuery = postpage.BuildQuery("posts.category = @category AND " + listCondition)
+	eventPostsQuery   = postpage.BuildQuery("posts.event_id = @event_id AND " + listCondition)
+	userPostsQuery    = postpage.BuildQuery("posts.author_id = @user_id AND NOT posts.is_anonymous AND " + listCondition)
+	ownPostsQuery     = postpage.BuildQuery(
+		"posts.author_id = @viewer_id AND " + postpage.BeforeCursor + " AND " + visibility.PostDetailCondition(postpage.ViewerID))
 )
 
 // ListNewFeed lists all posts, or those of one category.

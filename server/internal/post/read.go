@@ -12,7 +12,7 @@ import (
 	"koyoi.app/server/internal/visibility"
 )
 
-var detailQuery = postpage.BuildQuery("posts", "posts.id = @post_id AND "+visibility.PostDetailCondition(postpage.ViewerID))
+var detailQuery = postpage.BuildQuery("posts.id = @post_id AND " + visibility.PostDetailCondition(postpage.ViewerID))
 
 // GetPost returns one post.
 func (h *Handler) GetPost(ctx context.Context, request api.GetPostRequestObject) (api.GetPostResponseObject, error) {

@@ -20,26 +20,26 @@ const weeks = `generate_series(
 	-1
 ) WITH ORDINALITY weeks (week_number, week_index)`
 
-// matchesInWeek finds candidates in the index and confirms each against its text. OFFSET 0 keeps the sort below the
-// joins, so that only the posts on the page are looked up.
-var matchesInWeek = `
-	SELECT posts.*, matches.created_at AS match_created_at, matches.post_id FROM (
-		SELECT post_id, created_at FROM post_search
-		WHERE build_search_keys(tokens, get_week_number(created_at)) @> build_search_keys(@tokens, weeks.week_number)
-			AND (created_at, post_id) < ` + postpage.Cursor + `
-			AND folded_body LIKE ALL (CAST(@patterns AS text[]))
-		ORDER BY created_at DESC, post_id DESC OFFSET 0
-	) matches
-	CROSS JOIN LATERAL (
-		SELECT posts.* FROM posts ` + visibility.PostAuthorJoin + `
-		WHERE posts.id = matches.post_id AND ` + visibility.PostCondition(postpage.ViewerID) + ` LIMIT 1
-	) posts
-	ORDER BY matches.created_at DESC, matches.post_id DESC ` + postpage.Limit
+const candidatesInWeek = `
+	SELECT post_id, created_at, folded_body FROM post_search
+	WHERE build_search_keys(tokens, get_week_number(created_at)) @> build_search_keys(@tokens, weeks.week_number)
+		AND (created_at, post_id) < ` + postpage.Cursor + `
+	ORDER BY created_at DESC, post_id DESC`
 
-var postsQuery = postpage.BuildQuery(`(
-	SELECT posts.* FROM `+weeks+` CROSS JOIN LATERAL (`+matchesInWeek+`) posts
-	ORDER BY weeks.week_index, posts.created_at DESC, posts.id DESC `+postpage.Limit+`
-) posts`, "true")
+// matchesInWeek checks the candidates' text and visibility. OFFSET 0 and LIMIT 1 keep the sort below both checks, so
+// that they stop when the page is full.
+var matchesInWeek = `
+	SELECT candidates.post_id, candidates.created_at FROM (` + candidatesInWeek + ` OFFSET 0) candidates
+	CROSS JOIN LATERAL (
+		SELECT FROM posts ` + visibility.PostAuthorJoin + `
+		WHERE posts.id = candidates.post_id AND ` + visibility.PostCondition(postpage.ViewerID) + ` LIMIT 1
+	) visible
+	WHERE candidates.folded_body LIKE ALL (CAST(@patterns AS text[]))
+	ORDER BY candidates.created_at DESC, candidates.post_id DESC ` + postpage.Limit
+
+var postsQuery = postpage.BuildQuery(`posts.id = ANY (ARRAY(
+	SELECT matches.post_id FROM ` + weeks + ` CROSS JOIN LATERAL (` + matchesInWeek + `) matches
+	ORDER BY weeks.week_index, matches.created_at DESC, matches.post_id DESC ` + postpage.Limit + `))`)
 
 var likeEscaper = strings.NewReplacer(`\`, `\\`, `%`, `\%`, `_`, `\_`)
 

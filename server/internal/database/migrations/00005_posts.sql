@@ -38,7 +38,8 @@ CREATE TABLE posts (
   created_at timestamptz NOT NULL DEFAULT now(),
   edited_at timestamptz
 ) WITH (fillfactor = 90);
-CREATE INDEX posts_new_idx ON posts (created_at, id) WHERE state = 'visible';
+-- The included columns let the Following feed pass over unrelated posts without reading the table.
+CREATE INDEX posts_new_idx ON posts (created_at, id) INCLUDE (author_id, is_anonymous) WHERE state = 'visible';
 CREATE INDEX posts_category_idx ON posts (category, created_at, id) WHERE state = 'visible';
 CREATE INDEX posts_event_idx ON posts (event_id, created_at, id) WHERE event_id IS NOT NULL;
 CREATE INDEX posts_named_idx ON posts (author_id, created_at, id) WHERE state = 'visible' AND NOT is_anonymous;
