@@ -1,12 +1,7 @@
-import { act } from "@testing-library/react-native";
-import { appStateChanged } from "../src/store/deviceSlice";
-
-export function setAppState(store, appState) {
-  return act(async () => store.dispatch(appStateChanged(appState)));
-}
+import { changeAppState } from "./renderApp";
 
 /** Sends the app to the background and brings it back. */
-export async function leaveAndReturn(store) {
-  await setAppState(store, "background");
-  await setAppState(store, "active");
+export async function leaveAndReturn() {
+  await changeAppState("background");
+  await changeAppState("active");
 }

@@ -1,9 +1,9 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
-import { leaveAndReturn, setAppState } from "../../test/appState";
+import { leaveAndReturn } from "../../test/appState";
 import { buildPost } from "../../test/builders";
 import { buildPage, refuse } from "../../test/fakeApi";
 import { buildNotification } from "../../test/notificationBuilders";
-import { getStore, renderApp } from "../../test/renderApp";
+import { changeAppState, getStore, renderApp } from "../../test/renderApp";
 import { selectToken } from "../store/sessionSlice";
 
 const UNREAD_COUNT_ROUTE = "GET /notifications/unread-count";
@@ -55,16 +55,16 @@ test("updates the bell on a new notification", async () => {
 });
 
 test("closes the socket in the background", async () => {
-  const { services, socket, store } = await renderConnectedApp();
+  const { services, socket } = await renderConnectedApp();
 
-  await setAppState(store, "background");
+  await changeAppState("background");
 
   expect(socket.readyState).toBe(services.WebSocket.CLOSED);
 });
 
 test("pulls the notifications that it missed after reconnecting on foreground", async () => {
-  const { api, sockets, store } = await renderConnectedApp();
-  await leaveAndReturn(store);
+  const { api, sockets } = await renderConnectedApp();
+  await leaveAndReturn();
   api.on(UNREAD_COUNT_ROUTE, { unread_count: 2 });
 
   await act(async () => sockets[1].accept());

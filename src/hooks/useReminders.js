@@ -14,6 +14,7 @@ import { countDaysBetween, toDateString } from "../utils/calendar/wallClock";
 function buildReminderNotification({ entry, date, instant }, showsTitles, t) {
   const dayCount = Math.max(0, countDaysBetween(toDateString(instant), date));
   return {
+    identifier: `${entry.id}/${date}`,
     instant,
     // The lock screen shows this text to anyone who holds the phone.
     title: showsTitles ? entry.title : t("reminder.genericTitle"),
@@ -29,17 +30,17 @@ export default function useReminders() {
   const showToast = useToast();
   const entries = useSelector(selectEntries);
   const showsTitles = useSelector(selectShowsReminderTitles);
-  const isGranted = useSelector(selectNotificationPermission) === "granted";
+  const permission = useSelector(selectNotificationPermission);
   const isForeground = useSelector(selectIsForeground);
 
   useEffect(() => {
-    if (!isGranted) return;
-    const reminders = planReminders(entries, new Date()).map((reminder) =>
-      buildReminderNotification(reminder, showsTitles, t),
-    );
+    // The system may suspend the app in the background before every reminder is scheduled.
+    if (!isForeground || permission === null) return;
+
+    const plan = permission === "granted" ? planReminders(entries, new Date()) : [];
+    const reminders = plan.map((reminder) => buildReminderNotification(reminder, showsTitles, t));
     notifications
       .replaceReminders(reminders)
       .catch(() => showToast({ icon: BellOff, message: t("reminder.schedulingFailed") }));
-    // `isForeground` is a dependency so that reminders that have fired make room for later ones.
-  }, [entries, showsTitles, isGranted, isForeground, notifications, showToast, t]);
+  }, [entries, showsTitles, permission, isForeground, notifications, showToast, t]);
 }

@@ -20,10 +20,11 @@ async function renderWithReminder(options) {
 }
 
 test("a reminder omits the entry's title", async () => {
-  const { notifications } = await renderWithReminder();
+  const { entry, notifications } = await renderWithReminder();
 
   expect(notifications.reminders).toEqual([
     {
+      identifier: `${entry.id}/${FIELDS.date}`,
       instant: new Date(FIELDS.remind_at),
       title: "Reminder",
       body: "You have something on your calendar tomorrow.",
@@ -57,10 +58,10 @@ test("a sync schedules the reminder of another device's entry", async () => {
 });
 
 test("the reminders are refilled on foreground", async () => {
-  const { notifications, store } = await renderWithReminder({ isConnected: false });
+  const { notifications } = await renderWithReminder({ isConnected: false });
   notifications.reminders = [];
 
-  await leaveAndReturn(store);
+  await leaveAndReturn();
 
   expect(notifications.reminders).toHaveLength(1);
 });

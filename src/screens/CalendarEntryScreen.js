@@ -1,6 +1,6 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Trash2 from "lucide-react-native/icons/trash-2";
-import { Controller } from "react-hook-form";
+import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import PhotoField from "../components/calendar/PhotoField";
 import ReminderFields from "../components/calendar/ReminderFields";
@@ -18,10 +18,15 @@ import { TEXT_LIMITS } from "../utils/schemas";
 export default function CalendarEntryScreen({ route }) {
   const { t } = useTranslation("calendar");
   const { original, control, setValue, isSaving, submitForm, requestDeletion } = useEntryEditor(route.params ?? {});
+  const { field: tagField } = useController({ control, name: "tag" });
 
   function selectTag(tag) {
-    setValue("tag", tag, { shouldDirty: true });
-    if (!original) setValue("repeatsYearly", tag === "anniversary", { shouldDirty: true });
+    // A new entry starts or stops repeating when it becomes, or ceases to be, an anniversary.
+    const isAnniversary = tag === "anniversary";
+    if (!original && isAnniversary !== (tagField.value === "anniversary")) {
+      setValue("repeatsYearly", isAnniversary, { shouldDirty: true });
+    }
+    tagField.onChange(tag);
   }
 
   return (
@@ -42,11 +47,7 @@ export default function CalendarEntryScreen({ route }) {
           message={t("sync.refusedReason", { reason: getErrorMessage({ code: original.refusal_code }) })}
         />
       ) : null}
-      <Controller
-        control={control}
-        name="tag"
-        render={({ field }) => <TagPicker value={field.value} onChange={selectTag} />}
-      />
+      <TagPicker value={tagField.value} onChange={selectTag} />
       <FormTextField
         control={control}
         name="title"

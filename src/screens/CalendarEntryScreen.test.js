@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { acceptEntry, buildCalendarState, buildEntry, buildRemoteEntry } from "../../test/calendarBuilders";
 import { createFakeNotifications } from "../../test/fakes/notifications";
-import { navigate, renderApp } from "../../test/renderApp";
+import { renderApp } from "../../test/renderApp";
 import { selectEntries } from "../store/calendar/calendarSlice";
 import { syncCalendar } from "../store/calendar/calendarThunks";
 import { toInstant } from "../utils/calendar/wallClock";
@@ -9,19 +9,23 @@ import { toInstant } from "../utils/calendar/wallClock";
 const DATE = "2098-02-14";
 const PUT_ROUTE = "PUT /calendar/entries/:id";
 
-/** Opens the editor from Calendar: for `entry`, or for a new entry on `DATE`. */
-async function renderEditor({ entry, permission } = {}) {
-  const app = await renderApp({
-    route: ["Calendar", { date: DATE }],
+/** Opens the editor for `entry`, or for a new entry on `DATE`. */
+function renderEditor({ entry, permission } = {}) {
+  return renderApp({
+    route: ["CalendarEntry", entry ? { entryId: entry.id } : { date: DATE }],
     state: { calendar: buildCalendarState(entry ? [entry] : []) },
     routes: { [PUT_ROUTE]: acceptEntry, "DELETE /calendar/entries/:id": null, "POST /media": { url: "/media/a.jpg" } },
     services: { notifications: createFakeNotifications({ permission }) },
   });
-  await navigate("CalendarEntry", entry ? { entryId: entry.id } : { date: DATE });
-  return app;
 }
 
-const press = (role, name) => act(async () => fireEvent.press(screen.getByRole(role, { name })));
+/** Does not wait for the handler's promise, which stays pending while a dialog is open. */
+function press(role, name) {
+  return act(async () => {
+    fireEvent.press(screen.getByRole(role, { name }));
+  });
+}
+
 const typeText = (label, text) => act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 
 async function pickInstant(buttonName, instant) {
@@ -106,6 +110,16 @@ describe("saving", () => {
   });
 });
 
+describe("the tag", () => {
+  test("makes a new anniversary repeat every year", async () => {
+    await renderEditor();
+
+    await press("radio", "Anniversary");
+
+    expect(screen.getByRole("switch", { name: "Repeat every year" })).toBeChecked();
+  });
+});
+
 describe("leaving", () => {
   test("closes at once when nothing changed", async () => {
     await renderEditor();
@@ -148,7 +162,8 @@ describe("deleting", () => {
     await press("button", "Delete entry");
     await press("button", "Delete");
 
-    expect(await screen.findByText("Edited elsewhere")).toBeOnTheScreen();
+    expect(await screen.findByText(/just edited on another device/)).toBeOnTheScreen();
+    expect(selectEntries(store.getState())).toMatchObject([{ title: "Edited elsewhere" }]);
   });
 });
 

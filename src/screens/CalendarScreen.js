@@ -1,6 +1,7 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Lock from "lucide-react-native/icons/lock";
 import Plus from "lucide-react-native/icons/plus";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -14,7 +15,6 @@ import IconButton from "../components/ui/IconButton";
 import Notice from "../components/ui/Notice";
 import Screen from "../components/ui/Screen";
 import StackHeader from "../components/ui/StackHeader";
-import useOnResume from "../hooks/useOnResume";
 import useThemedStyles from "../hooks/useThemedStyles";
 import useToday from "../hooks/useToday";
 import { selectRefusedEntries } from "../store/calendar/calendarSlice";
@@ -34,7 +34,9 @@ export default function CalendarScreen({ navigation, route }) {
   const selectedDate = route.params?.date ?? today;
   const addButtonBottom = insets.bottom + SPACING.lg;
 
-  useOnResume(() => dispatch(syncCalendar()));
+  useEffect(() => {
+    dispatch(syncCalendar());
+  }, [dispatch]);
 
   const selectDate = (date) => navigation.setParams({ date });
   const openEntry = (entry) => navigation.navigate("CalendarEntry", { entryId: entry.id });

@@ -120,6 +120,12 @@ describe("sync states", () => {
     expect(screen.getByRole("progressbar")).toBeOnTheScreen();
   });
 
+  test("does not call a day empty when the first sync failed", async () => {
+    await renderCalendar({ state: {}, routes: { "GET /calendar/entries": refuse(500, "internal_error") } });
+
+    expect(await screen.findByText("Your calendar hasn't loaded yet")).toBeOnTheScreen();
+  });
+
   test("shows an entry from another device", async () => {
     const items = [buildRemoteEntry({ title: "Aquarium", date: "2021-02-14" })];
 

@@ -103,11 +103,11 @@ describe("the permission", () => {
   });
 
   test("is read again on return from system settings", async () => {
-    const { services, store } = await renderNotifications({ permission: "denied" });
+    const { services } = await renderNotifications({ permission: "denied" });
     await screen.findByText(/^Notifications are off/);
     services.notifications.permission = "granted";
 
-    await leaveAndReturn(store);
+    await leaveAndReturn();
 
     expect(screen.queryByText(/^Notifications are off/)).not.toBeOnTheScreen();
   });

@@ -11,23 +11,28 @@ Notifications.setNotificationHandler({
   }),
 });
 
-// Replacing the reminders takes many native calls, and two replacements must not interleave.
-let lastReplacement = Promise.resolve();
+/** Scheduling an identifier again replaces it, so an interruption leaves the unchanged reminders in place. */
+async function scheduleReminders(reminders) {
+  const identifiers = new Set(reminders.map((reminder) => reminder.identifier));
+  for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
+    if (!identifiers.has(identifier)) await Notifications.cancelScheduledNotificationAsync(identifier);
+  }
+  for (const { identifier, instant, ...content } of reminders) {
+    await Notifications.scheduleNotificationAsync({
+      identifier,
+      content: { ...content, sound: true },
+      trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: instant, channelId: "reminders" },
+    });
+  }
+}
 
+let lastReplacement = Promise.resolve();
+let latestReminders = [];
+
+/** Replacements run one at a time, and one that is superseded while it waits is skipped. */
 function replaceReminders(reminders) {
-  const replace = async () => {
-    await Notifications.cancelAllScheduledNotificationsAsync();
-    for (const { instant, ...content } of reminders) {
-      await Notifications.scheduleNotificationAsync({
-        content: { ...content, sound: true },
-        trigger: {
-          type: Notifications.SchedulableTriggerInputTypes.DATE,
-          date: instant,
-          channelId: "reminders",
-        },
-      });
-    }
-  };
+  latestReminders = reminders;
+  const replace = () => (reminders === latestReminders ? scheduleReminders(reminders) : undefined);
   lastReplacement = lastReplacement.then(replace, replace);
   return lastReplacement;
 }
@@ -53,7 +58,7 @@ export const notifications = {
       importance: Notifications.AndroidImportance.HIGH,
     }),
 
-  /** @type {(reminders: {title: string, body: string, data: object, instant: Date}[]) => Promise<void>} */
+  /** @type {(reminders: {identifier: string, title: string, body: string, data: object, instant: Date}[]) => Promise<void>} */
   replaceReminders,
 
   /** Calls `listener` with each tapped notification's data, including the tap that started the app. */

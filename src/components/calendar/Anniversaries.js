@@ -2,11 +2,13 @@ import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
-import { selectEntries } from "../../store/calendar/calendarSlice";
+import { selectEntries, selectIsFirstSyncRunning } from "../../store/calendar/calendarSlice";
+import { RADIUS } from "../../theme/tokens";
 import { listCountdowns } from "../../utils/calendar/countdown";
+import Skeleton from "../skeletons/Skeleton";
 import Button from "../ui/Button";
 import Sheet from "../ui/Sheet";
-import CountdownCard, { EmptyCountdownCard } from "./CountdownCard";
+import CountdownCard, { CARD_HEIGHT, EmptyCountdownCard } from "./CountdownCard";
 
 const BACKGROUND_IDS = ["dusk", "ocean", "starlight", "city_lights"];
 
@@ -14,6 +16,7 @@ const BACKGROUND_IDS = ["dusk", "ocean", "starlight", "city_lights"];
 export default function Anniversaries({ today, onSelectDate, onAdd }) {
   const { t } = useTranslation("calendar", { keyPrefix: "countdown" });
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const isLoading = useSelector(selectIsFirstSyncRunning);
   const countdowns = listCountdowns(useSelector(selectEntries), today);
 
   function selectDate(date) {
@@ -26,7 +29,13 @@ export default function Anniversaries({ today, onSelectDate, onAdd }) {
     onAdd();
   }
 
-  if (countdowns.length === 0) return <EmptyCountdownCard onPress={addAnniversary} />;
+  if (countdowns.length === 0) {
+    return isLoading ? (
+      <Skeleton height={CARD_HEIGHT} radius={RADIUS.card} />
+    ) : (
+      <EmptyCountdownCard onPress={addAnniversary} />
+    );
+  }
 
   return (
     <>

@@ -10,6 +10,8 @@ import Gradient from "../ui/Gradient";
 import Icon from "../ui/Icon";
 import Touchable from "../ui/Touchable";
 
+export const CARD_HEIGHT = 72;
+
 function CardFrame({ label, title, detail, trailing, backgroundId = "dusk", onPress }) {
   return (
     <Touchable onPress={onPress}>
@@ -88,7 +90,7 @@ export default function CountdownCard({ countdown, showsDetail = false, backgrou
 
 const styles = StyleSheet.create({
   card: {
-    minHeight: 72,
+    minHeight: CARD_HEIGHT,
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.md,

@@ -10,7 +10,7 @@ import AppText from "../ui/AppText";
 import Touchable from "../ui/Touchable";
 import { TAGS } from "./tags";
 
-const CIRCLE_SIZE = 34;
+const CIRCLE_SIZE = 32;
 const DOT_SIZE = 5;
 
 /** A day of the month grid, with one dot for each tag among its `entries`. */
@@ -54,7 +54,7 @@ export default function DayCell({ date, entries = [], isToday, isSelected, onSel
 
 const createStyles = (colors) =>
   StyleSheet.create({
-    cell: { flex: 1, alignItems: "center", gap: 3, paddingVertical: 2 },
+    cell: { flex: 1, alignItems: "center", gap: 1, paddingTop: 3, paddingBottom: 5 },
     circle: {
       width: CIRCLE_SIZE,
       height: CIRCLE_SIZE,

@@ -1,9 +1,10 @@
+import CloudOff from "lucide-react-native/icons/cloud-off";
 import Feather from "lucide-react-native/icons/feather";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import useCalendarFormat from "../../hooks/useCalendarFormat";
-import { selectIsFirstSyncRunning, selectMonthIndex } from "../../store/calendar/calendarSlice";
+import { selectCalendar, selectIsFirstSyncRunning, selectMonthIndex } from "../../store/calendar/calendarSlice";
 import { groupEntriesByDate } from "../../utils/calendar/monthIndex";
 import { getMonth } from "../../utils/calendar/wallClock";
 import RowSkeleton from "../skeletons/RowSkeleton";
@@ -15,6 +16,9 @@ import EntryCard from "./EntryCard";
 function DayPlaceholder({ onAdd }) {
   const { t } = useTranslation("calendar");
   const isLoading = useSelector(selectIsFirstSyncRunning);
+  const hasSynced = useSelector((state) => selectCalendar(state).hasSynced);
+  // Until one sync succeeds, the day may have entries that this device has not received.
+  const stateName = hasSynced ? "empty" : "notLoaded";
 
   if (isLoading) {
     return (
@@ -25,7 +29,12 @@ function DayPlaceholder({ onAdd }) {
   }
   return (
     <Card onPress={onAdd} style={styles.emptyCard}>
-      <Row icon={Feather} title={t("day.emptyTitle")} titleVariant="name" subtitle={t("day.emptyMessage")} />
+      <Row
+        icon={hasSynced ? Feather : CloudOff}
+        title={t(`day.${stateName}Title`)}
+        titleVariant="name"
+        subtitle={t(`day.${stateName}Message`)}
+      />
     </Card>
   );
 }

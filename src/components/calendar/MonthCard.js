@@ -3,7 +3,7 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import useCalendarFormat from "../../hooks/useCalendarFormat";
 import { MIN_TOUCH_SIZE, SPACING } from "../../theme/tokens";
 import { CONTROL_MAX_FONT_SCALE } from "../../theme/typography";
@@ -19,13 +19,16 @@ import MonthGrid from "./MonthGrid";
 import MonthPager from "./MonthPager";
 import MonthPicker from "./MonthPicker";
 
+const MIN_WIDTH_FOR_FULL_TITLE = 360;
+
 /** The month of `selectedDate`, with the controls that move the selection. */
 export default function MonthCard({ today, selectedDate, onSelect }) {
   const { t } = useTranslation("calendar", { keyPrefix: "grid" });
   const formatDate = useCalendarFormat();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const month = getMonth(selectedDate);
-  const title = formatDate(selectedDate, "month");
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_FULL_TITLE;
+  const title = formatDate(selectedDate, isNarrow ? "compactMonth" : "month");
 
   function selectMonth(nextMonth) {
     setIsPickerVisible(false);

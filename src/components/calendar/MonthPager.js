@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useDeferredValue, useEffect } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
@@ -28,6 +28,9 @@ export default function MonthPager({ month, renderMonth, onShift }) {
   // The month number at the left edge, which is fractional during a slide.
   const position = useSharedValue(monthNumber);
 
+  // The screen opens with one month, and mounts the adjacent ones afterwards.
+  const pageOffsets = useDeferredValue(true, false) ? [-1, 0, 1] : [0];
+
   useEffect(() => {
     // Only adjacent months are mounted, so a longer jump slides in from the nearest of them.
     position.set(clamp(position.get(), monthNumber - 1, monthNumber + 1));
@@ -49,7 +52,7 @@ export default function MonthPager({ month, renderMonth, onShift }) {
   return (
     <GestureDetector gesture={swipeGesture}>
       <View style={styles.viewport} onLayout={(event) => width.set(event.nativeEvent.layout.width)}>
-        {[-1, 0, 1].map((offset) => (
+        {pageOffsets.map((offset) => (
           <MonthPage
             key={monthNumber + offset}
             monthNumber={monthNumber + offset}

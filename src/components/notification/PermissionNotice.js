@@ -31,7 +31,6 @@ export default function PermissionNotice({ subject = "all", style }) {
     return (
       <Notice
         icon={BellRing}
-        tone="accent"
         message={t(`permission.undetermined.${subject}`)}
         action={{ label: t("permission.turnOn"), onPress: openPrimer }}
         style={style}

@@ -5,6 +5,7 @@ export default {
   patterns: {
     weekday: "EEEEE",
     month: "LLLL y",
+    compactMonth: "LLL y",
     shortMonth: "LLL",
     year: "y",
     day: "EEEE, MMMM d",
@@ -41,6 +42,8 @@ export default {
   day: {
     emptyTitle: "Nothing on this day yet",
     emptyMessage: "Keep a memory, or plan what's next.",
+    notLoadedTitle: "Your calendar hasn't loaded yet",
+    notLoadedMessage: "You can still add entries meanwhile.",
     allDay: "All day",
     everyYear: "Every year",
     reminder: "Reminder {{time}}",

@@ -5,6 +5,7 @@ export default {
   patterns: {
     weekday: "EEEEE",
     month: "y年M月",
+    compactMonth: "y年M月",
     shortMonth: "M月",
     year: "y年",
     day: "M月d日（E）",
@@ -37,6 +38,8 @@ export default {
   day: {
     emptyTitle: "この日の記録はまだありません",
     emptyMessage: "思い出や、これからの予定を残しましょう。",
+    notLoadedTitle: "まだ読み込めていません",
+    notLoadedMessage: "記録の追加はこのままできます。",
     allDay: "終日",
     everyYear: "毎年",
     reminder: "{{time}}に通知",

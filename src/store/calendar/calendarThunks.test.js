@@ -1,7 +1,9 @@
 import { acceptEntry, buildCalendarState, buildEntry, buildRemoteEntry } from "../../../test/calendarBuilders";
+import { buildMe } from "../../../test/builders";
 import { refuse } from "../../../test/fakeApi";
 import { openTestStore } from "../../../test/openTestStore";
 import { selectHasUnsentWork } from "../persistedSlices";
+import { sessionEnded, signedIn } from "../sessionSlice";
 import { selectCalendar, selectEntries, selectEntry } from "./calendarSlice";
 import { saveEntry, syncCalendar } from "./calendarThunks";
 
@@ -82,4 +84,22 @@ test.each([
   const { store } = await openStoreWithEntries([buildEntry({ sync_state: syncState })]);
 
   expect(selectHasUnsentWork(store.getState())).toBe(expectedResult);
+});
+
+test.each(["signed_out", "expired"])("after a session ends as %s, the next account sees no entry", async (reason) => {
+  const device = await openStoreWithEntries([buildEntry(), buildEntry({ sync_state: "pending" })]);
+  const signedOutDevice = await device.changeSession(sessionEnded(reason));
+
+  const { store } = await signedOutDevice.changeSession(signedIn({ token: "next-token", user: buildMe() }));
+
+  expect(selectEntries(store.getState())).toEqual([]);
+});
+
+test("signing out erases the entries from storage", async () => {
+  const entry = buildEntry({ sync_state: "pending" });
+  const device = await openStoreWithEntries([entry]);
+
+  const { services } = await device.changeSession(sessionEnded("signed_out"));
+
+  expect([...services.storage.items.values()].join()).not.toContain(entry.title);
 });
