@@ -2,3 +2,9 @@
 textarea {
   field-sizing: content;
 }
+
+/* The field around an input shows its focus, as on a phone. */
+input,
+textarea {
+  outline: none;
+}

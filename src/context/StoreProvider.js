@@ -14,6 +14,8 @@ export default function StoreProvider({ children }) {
     let pendingStore;
 
     function provideStore(promise) {
+      // Nothing may act on the closed store while the next one opens.
+      setCurrent({});
       pendingStore = promise.then(
         (opened) => {
           watchSession(services, opened, provideStore);

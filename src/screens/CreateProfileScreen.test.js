@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 
 import { buildMe } from "../../test/builders";
 import { dropConnection, refuse } from "../../test/fakeApi";
@@ -14,17 +14,17 @@ async function renderProfileStep(routes) {
   return app;
 }
 
-function submitProfile({ handle = "hana_22", displayName = "Hana" } = {}) {
-  fireEvent.changeText(screen.getByLabelText("Handle"), handle);
-  fireEvent.changeText(screen.getByLabelText("Display name"), displayName);
-  fireEvent.press(screen.getByRole("button", { name: "Start reading" }));
+async function submitProfile({ handle = "hana_22", displayName = "Hana" } = {}) {
+  await fireEventAsync.changeText(screen.getByLabelText("Handle"), handle);
+  await fireEventAsync.changeText(screen.getByLabelText("Display name"), displayName);
+  await fireEventAsync.press(screen.getByRole("button", { name: "Start reading" }));
 }
 
 test("the normalized profile is created and Home follows", async () => {
   const { api } = await renderProfileStep();
 
-  fireEvent.press(screen.getByRole("checkbox", { name: "One-sided" }));
-  submitProfile({ handle: "ｈａｎａ＿２２ ", displayName: " Hana " });
+  await fireEventAsync.press(screen.getByRole("checkbox", { name: "One-sided" }));
+  await submitProfile({ handle: "ｈａｎａ＿２２ ", displayName: " Hana " });
 
   expect(await screen.findByText("Follow people to fill your timeline")).toBeOnTheScreen();
   expect(api.getRequests("POST /me")).toMatchObject([
@@ -38,7 +38,7 @@ test.each([
 ])("availability %p is shown while typing", async (isAvailable, expectedMessage) => {
   await renderProfileStep({ "GET /handles/availability": { is_available: isAvailable } });
 
-  fireEvent.changeText(screen.getByLabelText("Handle"), "hana_22");
+  await fireEventAsync.changeText(screen.getByLabelText("Handle"), "hana_22");
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
@@ -46,7 +46,7 @@ test.each([
 test("a handle that is taken between the check and the submission is marked on the field", async () => {
   await renderProfileStep({ "POST /me": refuse(409, "handle_taken") });
 
-  submitProfile();
+  await submitProfile();
 
   expect(await screen.findByText("That handle is already taken.")).toBeOnTheScreen();
 });
@@ -54,7 +54,7 @@ test("a handle that is taken between the check and the submission is marked on t
 test("a malformed handle is refused without a request", async () => {
   const { api } = await renderProfileStep();
 
-  submitProfile({ handle: "はな" });
+  await submitProfile({ handle: "はな" });
 
   expect(await screen.findByText("Use 3 to 20 letters, digits or underscores.")).toBeOnTheScreen();
   expect(api.getRequests("POST /me")).toEqual([]);
@@ -63,7 +63,7 @@ test("a malformed handle is refused without a request", async () => {
 test("a failed submission keeps the input", async () => {
   await renderProfileStep({ "POST /me": dropConnection });
 
-  submitProfile();
+  await submitProfile();
 
   expect(await screen.findByRole("button", { name: "Retry" })).toBeOnTheScreen();
   expect(screen.getByLabelText("Display name")).toHaveDisplayValue("Hana");
@@ -71,11 +71,11 @@ test("a failed submission keeps the input", async () => {
 
 test("the retry banner submits the profile again", async () => {
   const { api } = await renderProfileStep({ "POST /me": dropConnection });
-  submitProfile();
+  await submitProfile();
   const retryButton = await screen.findByRole("button", { name: "Retry" });
 
   api.on("POST /me", buildMe());
-  fireEvent.press(retryButton);
+  await fireEventAsync.press(retryButton);
 
   expect(await screen.findByText("Follow people to fill your timeline")).toBeOnTheScreen();
 });
@@ -83,7 +83,7 @@ test("the retry banner submits the profile again", async () => {
 test("going back revokes the unfinished session", async () => {
   const { api } = await renderProfileStep();
 
-  fireEvent.press(screen.getByRole("button", { name: "Back" }));
+  await fireEventAsync.press(screen.getByRole("button", { name: "Back" }));
 
   expect(await screen.findByRole("button", { name: "Continue with email" })).toBeOnTheScreen();
   await waitFor(() => expect(api.getRequests("POST /auth/sign-out")).toMatchObject([{ token: TOKEN }]));

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEventAsync, screen } from "@testing-library/react-native";
 
 import { buildPage, refuse } from "../../test/fakeApi";
 import { renderApp } from "../../test/renderApp";
@@ -11,8 +11,8 @@ function renderPasskeys(listReply, routes) {
 }
 
 async function removePasskey() {
-  fireEvent.press(await screen.findByRole("button", { name: "Remove the passkey added Jan 4, 2027" }));
-  fireEvent.press(await screen.findByRole("button", { name: "Remove" }));
+  await fireEventAsync.press(await screen.findByRole("button", { name: "Remove the passkey added Jan 4, 2027" }));
+  await fireEventAsync.press(await screen.findByRole("button", { name: "Remove" }));
 }
 
 test("a failed load does not look like an empty list", async () => {
@@ -28,7 +28,7 @@ test("adding a passkey opens the hosted page with a ticket and lists the result"
   services.passkeyBrowser.authorize.mockResolvedValue({ redirect_uri: "koyoi://passkey" });
   api.on("GET /auth/passkeys", buildPage([PASSKEY]));
 
-  fireEvent.press(screen.getByRole("button", { name: "Add a passkey" }));
+  await fireEventAsync.press(screen.getByRole("button", { name: "Add a passkey" }));
 
   expect(await screen.findByText("Synced passkey")).toBeOnTheScreen();
   expect(services.passkeyBrowser.authorize).toHaveBeenCalledWith(`${services.apiUrl}/auth/passkeys/authorize`, {
@@ -41,7 +41,7 @@ test("a failure on the hosted page is shown", async () => {
   const { services } = await renderPasskeys(buildPage());
   services.passkeyBrowser.authorize.mockRejectedValue(new Error("state_mismatch"));
 
-  fireEvent.press(screen.getByRole("button", { name: "Add a passkey" }));
+  await fireEventAsync.press(screen.getByRole("button", { name: "Add a passkey" }));
 
   expect(await screen.findByText("Something went wrong. Please try again.")).toBeOnTheScreen();
 });

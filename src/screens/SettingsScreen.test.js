@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 
 import { buildMe } from "../../test/builders";
 import { refuse } from "../../test/fakeApi";
@@ -11,7 +11,7 @@ function renderSettings(options) {
 }
 
 async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
+  await fireEventAsync.press(await screen.findByRole("button", { name }));
 }
 
 test("a member sees no Moderation row", async () => {
@@ -55,7 +55,7 @@ test("choosing a language translates the screen", async () => {
 test("a legal page opens in the browser", async () => {
   const { services } = await renderSettings();
 
-  fireEvent.press(screen.getByRole("link", { name: "Privacy policy" }));
+  await fireEventAsync.press(screen.getByRole("link", { name: "Privacy policy" }));
 
   expect(services.browser.open).toHaveBeenCalledWith(`${services.apiUrl}/legal/privacy?locale=en`);
 });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEventAsync, screen } from "@testing-library/react-native";
 
 import { buildMe } from "../../test/builders";
 import { refuse } from "../../test/fakeApi";
@@ -11,8 +11,8 @@ function renderCodeStep(verifyReply) {
   return renderApp({ user: null, route: ["SignInCode", { email: EMAIL }], routes });
 }
 
-function typeCode(code) {
-  fireEvent.changeText(screen.getByLabelText("6-digit code"), code);
+async function typeCode(code) {
+  await fireEventAsync.changeText(screen.getByLabelText("6-digit code"), code);
 }
 
 afterEach(() => jest.useRealTimers());
@@ -20,7 +20,7 @@ afterEach(() => jest.useRealTimers());
 test("the sixth digit submits the code, in full width too", async () => {
   const { api } = await renderCodeStep({ token: "new-token", user: buildMe() });
 
-  typeCode("０４２７１９");
+  await typeCode("０４２７１９");
 
   expect(await screen.findByText("Follow people to fill your timeline")).toBeOnTheScreen();
   expect(api.getRequests("POST /auth/verify")).toMatchObject([{ body: { email: EMAIL, code: "042719" } }]);
@@ -29,8 +29,8 @@ test("the sixth digit submits the code, in full width too", async () => {
 test("an incomplete code is refused without using an attempt", async () => {
   const { api } = await renderCodeStep(refuse(400, "invalid_code"));
 
-  typeCode("0427");
-  fireEvent.press(screen.getByRole("button", { name: "Continue" }));
+  await typeCode("0427");
+  await fireEventAsync.press(screen.getByRole("button", { name: "Continue" }));
 
   expect(await screen.findByText("Enter the 6-digit code.")).toBeOnTheScreen();
   expect(api.getRequests("POST /auth/verify")).toEqual([]);
@@ -43,7 +43,7 @@ test.each([
 ])("%i %s shows its reason", async (status, code, expectedMessage) => {
   await renderCodeStep(refuse(status, code));
 
-  typeCode("042719");
+  await typeCode("042719");
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
@@ -59,7 +59,7 @@ test("a new code can be requested after 30 seconds", async () => {
   const { api } = await renderCodeStep();
   await act(() => jest.advanceTimersByTimeAsync(30_000));
 
-  fireEvent.press(screen.getByRole("button", { name: "Send a new code" }));
+  await fireEventAsync.press(screen.getByRole("button", { name: "Send a new code" }));
 
   expect(await screen.findByText("We sent you a new code.")).toBeOnTheScreen();
   expect(api.getRequests("POST /auth/start")[0].body.email).toBe(EMAIL);

@@ -1,12 +1,12 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEventAsync, screen } from "@testing-library/react-native";
 
 import { dropConnection, refuse } from "../../test/fakeApi";
 import { renderApp } from "../../test/renderApp";
 
 async function submitEmail(email, reply = null) {
   const app = await renderApp({ user: null, route: ["SignInEmail"], routes: { "POST /auth/start": reply } });
-  fireEvent.changeText(screen.getByLabelText("Email"), email);
-  fireEvent.press(screen.getByRole("button", { name: "Send code" }));
+  await fireEventAsync.changeText(screen.getByLabelText("Email"), email);
+  await fireEventAsync.press(screen.getByRole("button", { name: "Send code" }));
   return app;
 }
 
@@ -41,7 +41,7 @@ test("the retry banner sends the address again", async () => {
   const retryButton = await screen.findByRole("button", { name: "Retry" });
 
   api.on("POST /auth/start", null);
-  fireEvent.press(retryButton);
+  await fireEventAsync.press(retryButton);
 
   expect(await screen.findByText("We sent a code to hana@example.com.")).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEventAsync, screen } from "@testing-library/react-native";
 
 import { buildMe } from "../../test/builders";
 import { refuse } from "../../test/fakeApi";
@@ -6,15 +6,15 @@ import { renderApp } from "../../test/renderApp";
 
 const PASSKEY_GRANT = { code: "one-time", code_verifier: "verifier", redirect_uri: "koyoi://passkey" };
 
-function startPasskeySignIn() {
-  fireEvent.press(screen.getByRole("checkbox", { name: "I am 17 or older" }));
-  fireEvent.press(screen.getByRole("button", { name: "Use a passkey" }));
+async function startPasskeySignIn() {
+  await fireEventAsync.press(screen.getByRole("checkbox", { name: "I am 17 or older" }));
+  await fireEventAsync.press(screen.getByRole("button", { name: "Use a passkey" }));
 }
 
 test.each(["Continue with email", "Use a passkey"])("%s requires the age confirmation", async (name) => {
   const { services } = await renderApp({ user: null });
 
-  fireEvent.press(screen.getByRole("button", { name }));
+  await fireEventAsync.press(screen.getByRole("button", { name }));
 
   expect(await screen.findByText(/Confirm your age to continue/)).toBeOnTheScreen();
   expect(screen.queryByText("What's your email?")).not.toBeOnTheScreen();
@@ -24,7 +24,7 @@ test.each(["Continue with email", "Use a passkey"])("%s requires the age confirm
 test("the terms open in the app's language", async () => {
   const { services } = await renderApp({ user: null, state: { preferences: { language: "ja" } } });
 
-  fireEvent.press(screen.getByRole("link", { name: "利用規約" }));
+  await fireEventAsync.press(screen.getByRole("link", { name: "利用規約" }));
 
   expect(services.browser.open).toHaveBeenCalledWith(`${services.apiUrl}/legal/terms?locale=ja`);
 });
@@ -34,7 +34,7 @@ test("a passkey signs the member in", async () => {
   const { api, services } = await renderApp({ user: null, routes });
   services.passkeyBrowser.authorize.mockResolvedValue(PASSKEY_GRANT);
 
-  startPasskeySignIn();
+  await startPasskeySignIn();
 
   expect(await screen.findByText("Follow people to fill your timeline")).toBeOnTheScreen();
   expect(api.getRequests("POST /auth/passkeys/token")[0].body).toEqual(PASSKEY_GRANT);
@@ -45,7 +45,7 @@ test("a banned member's passkey is refused with the reason", async () => {
   const { services } = await renderApp({ user: null, routes });
   services.passkeyBrowser.authorize.mockResolvedValue(PASSKEY_GRANT);
 
-  startPasskeySignIn();
+  await startPasskeySignIn();
 
   expect(await screen.findByText(/This account was suspended/)).toBeOnTheScreen();
 });
@@ -53,7 +53,7 @@ test("a banned member's passkey is refused with the reason", async () => {
 test("an unreachable server shows the retry banner instead of the passkey page", async () => {
   const { services } = await renderApp({ user: null, isConnected: false });
 
-  startPasskeySignIn();
+  await startPasskeySignIn();
 
   expect(await screen.findByRole("button", { name: "Retry" })).toBeOnTheScreen();
   expect(services.passkeyBrowser.authorize).not.toHaveBeenCalled();

@@ -36,9 +36,10 @@ export function createStore({ services, scopes, storedState, session }) {
   store.dispatch(restoreCachedFeeds());
   const autosave = startAutosave(store, services.storage, scopes, storedState);
 
-  function close() {
+  async function close() {
     listeners.clearListeners();
-    return autosave.stop();
+    await autosave.stop();
+    store.dispatch(baseApi.util.resetApiState());
   }
 
   return { ...store, startListening: listeners.startListening, close };

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { fireEventAsync, render, screen } from "@testing-library/react-native";
 
 import App from "../../../App";
 import { prepareDevice } from "../../../test/prepareDevice";
@@ -11,7 +11,7 @@ test("a launch that fails can be restarted from the crash screen", async () => {
   jest.spyOn(services.secureStore, "getItemAsync").mockRejectedValueOnce(new Error("The keychain is locked"));
   render(<App services={services} />);
 
-  fireEvent.press(await screen.findByRole("button", { name: "Restart Koyoi" }));
+  await fireEventAsync.press(await screen.findByRole("button", { name: "Restart Koyoi" }));
 
   expect(await screen.findByText("Follow people to fill your timeline")).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 
 import { buildPost } from "../../../test/builders";
 import { changeAppState, navigate, renderApp } from "../../../test/renderApp";
@@ -50,7 +50,7 @@ describe("with the lock on", () => {
     const { authenticate } = await renderWithLock({ isVerified: false });
     authenticate.mockResolvedValue(true);
 
-    fireEvent.press(await screen.findByRole("button", { name: "Unlock" }));
+    await fireEventAsync.press(await screen.findByRole("button", { name: "Unlock" }));
 
     expect(await screen.findByText(HOME_TEXT)).toBeVisible();
   });
@@ -69,7 +69,7 @@ describe("with the lock on", () => {
     const { authenticate } = await renderWithLock({ isVerified: false });
     let answerPrompt;
     authenticate.mockClear().mockReturnValue(new Promise((resolve) => (answerPrompt = resolve)));
-    fireEvent.press(await screen.findByRole("button", { name: "Unlock" }));
+    await fireEventAsync.press(await screen.findByRole("button", { name: "Unlock" }));
 
     await leaveAndReturn();
     answerPrompt(true);
@@ -89,7 +89,7 @@ describe("with the lock on", () => {
 
   test("typed text is still there after unlocking", async () => {
     await renderWithLock({ isVerified: true, route: ["EditProfile"] });
-    fireEvent.changeText(await screen.findByLabelText("Bio"), "Half a sentence");
+    await fireEventAsync.changeText(await screen.findByLabelText("Bio"), "Half a sentence");
 
     await leaveAndReturn();
 
@@ -100,7 +100,7 @@ describe("with the lock on", () => {
     const { isEnrolled } = await renderWithLock({ isVerified: false });
     isEnrolled.mockResolvedValue(false);
 
-    fireEvent.press(await screen.findByRole("button", { name: "Unlock" }));
+    await fireEventAsync.press(await screen.findByRole("button", { name: "Unlock" }));
 
     expect(await screen.findByText(HOME_TEXT)).toBeVisible();
   });
@@ -116,7 +116,7 @@ describe("turning the lock on", () => {
   test("takes effect after the prompt succeeds", async () => {
     const { services } = await renderApp({ route: ["Settings"] });
 
-    fireEvent.press(screen.getByRole("switch", { name: "App lock" }));
+    await fireEventAsync.press(screen.getByRole("switch", { name: "App lock" }));
 
     expect(await screen.findByRole("switch", { name: "App lock", checked: true })).toBeVisible();
     expect(services.localAuthentication.authenticate).toHaveBeenCalledTimes(1);
@@ -126,7 +126,7 @@ describe("turning the lock on", () => {
     const { services } = await renderApp({ route: ["Settings"] });
     services.localAuthentication.isEnrolled.mockResolvedValue(false);
 
-    fireEvent.press(screen.getByRole("switch", { name: "App lock" }));
+    await fireEventAsync.press(screen.getByRole("switch", { name: "App lock" }));
 
     expect(await screen.findByText("Set a passcode on this phone first.")).toBeOnTheScreen();
     expect(screen.getByRole("switch", { name: "App lock" })).not.toBeChecked();
