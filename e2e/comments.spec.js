@@ -24,6 +24,21 @@ test("a comment is counted on the card that opened the post", async ({ openApp }
   await expect(getPostCard(page, post.body).getByRole("button", { name: "Comments, 1" })).toBeVisible();
 });
 
+test("a sent comment scrolls into view below a long thread", async ({ openApp }) => {
+  const member = await createMember();
+  const post = await member.createPost();
+  for (let index = 0; index < 15; index += 1) {
+    await member.api.post(`/posts/${post.id}/comments`, { id: randomUUID(), body: `Earlier comment ${index}` });
+  }
+  const page = await openApp(member);
+  await openPostDetail(page, post.body);
+  await page.getByText("Earlier comment 0").waitFor();
+
+  await sendComment(page, "The latest comment");
+
+  await expect(page.getByRole("listitem").getByText("The latest comment")).toBeInViewport();
+});
+
 test("confirming a Japanese conversion with Enter sends nothing", async ({ openApp }) => {
   const member = await createMember();
   const post = await member.createPost();

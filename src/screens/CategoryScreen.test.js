@@ -23,9 +23,9 @@ test("the member's interests come first among the chips", async () => {
 });
 
 test("the first interest is shown at the start", async () => {
-  await renderCategory({ user: buildMe({ interests: ["advice"] }) });
+  await renderCategory({ user: buildMe({ interests: ["married"] }) });
 
-  expect(await screen.findByText("A advice story")).toBeOnTheScreen();
+  expect(await screen.findByText("A married story")).toBeOnTheScreen();
 });
 
 test("a chip shows its category's stories", async () => {

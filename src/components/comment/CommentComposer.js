@@ -90,6 +90,5 @@ const createStyles = (colors) =>
       paddingTop: 10,
       paddingBottom: 10,
       lineHeight: 22,
-      fieldSizing: "content",
     },
   });

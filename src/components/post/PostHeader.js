@@ -50,7 +50,7 @@ export default function PostHeader({ post, showsHandle, onOpenMenu }) {
 
 const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
-  author: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: 10 },
+  author: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: 10, marginRight: SPACING.xs },
   labels: { flexShrink: 1 },
   category: { marginLeft: "auto" },
   menu: { marginRight: -6 },

@@ -44,6 +44,7 @@ const createStyles = (colors) =>
       flexDirection: "row",
       alignItems: "center",
       gap: SPACING.sm,
+      marginVertical: 10,
       paddingLeft: SPACING.gutter,
       paddingRight: SPACING.xs,
       backgroundColor: colors.surface,

@@ -54,7 +54,7 @@ export default function ShareSheet({ post, onClose }) {
   );
 
   return (
-    <Sheet visible title={t("share.title")} footer={footer} onClose={onClose}>
+    <Sheet visible isContentDraggable title={t("share.title")} footer={footer} onClose={onClose}>
       <View role="figure" aria-label={t("share.preview")} style={styles.preview}>
         <ShareCard ref={cardRef} post={post} handle={handle} />
       </View>

@@ -24,6 +24,7 @@ export default function ActionMenu({ visible, onClose, title, actions }) {
       visible={visible}
       onClose={onClose}
       title={title}
+      isContentDraggable
       footer={<Button label={t("cancel")} variant="secondary" onPress={onClose} />}
     >
       <View>

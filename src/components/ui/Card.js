@@ -7,7 +7,7 @@ import Touchable from "./Touchable";
 export default function Card({ onPress, style, ...containerProps }) {
   const styles = useThemedStyles(createStyles);
   return onPress ? (
-    <Touchable onPress={onPress} style={[styles.card, style]} {...containerProps} />
+    <Touchable pressedOpacity={0.85} onPress={onPress} style={[styles.card, style]} {...containerProps} />
   ) : (
     <View style={[styles.card, style]} {...containerProps} />
   );

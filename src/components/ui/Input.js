@@ -17,5 +17,5 @@ export default function Input({ style, ...inputProps }) {
 }
 
 const styles = StyleSheet.create({
-  input: { minWidth: 0, padding: 0, fontSize: 16, outlineStyle: "solid", outlineWidth: 0 },
+  input: { minWidth: 0, padding: 0, fontSize: 16 },
 });

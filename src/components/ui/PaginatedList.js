@@ -44,17 +44,12 @@ export default function PaginatedList({
   const [isRefreshing, setIsRefreshing] = useState(false);
   const items = getListItems(query.currentData);
   const rows = transformItems ? transformItems(items) : items;
+  const canLoadNextPage = query.hasNextPage && !query.isFetching && !query.isError;
 
   async function refreshList() {
     setIsRefreshing(true);
     await Promise.all([query.refetch({ refetchCachedPages: false }), onRefresh?.()]);
     setIsRefreshing(false);
-  }
-
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching && !query.isError) {
-      query.fetchNextPage();
-    }
   }
 
   return (
@@ -71,7 +66,8 @@ export default function PaginatedList({
         ListEmptyComponent={<ListPlaceholder query={query} skeleton={skeleton} empty={empty} />}
         ListFooterComponent={<ListFooter query={query} />}
         ItemSeparatorComponent={() => <View style={{ height: gap }} />}
-        onEndReached={loadNextPage}
+        // FlashList reports the end once, so it gets no handler while a request would be ignored.
+        onEndReached={canLoadNextPage ? () => query.fetchNextPage() : undefined}
         onEndReachedThreshold={1.5}
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { KeyboardAvoidingView, KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import useThemedStyles from "../../hooks/useThemedStyles";
@@ -15,7 +15,29 @@ const FOCUSED_INPUT_MARGIN = 120;
 export default function Screen({ header, footer, scroll = false, scrollRef, contentStyle, footerStyle, children }) {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const scrollBottomPadding = footer ? SPACING.gutter : insets.bottom + SPACING.xl;
+  const footerView = footer ? (
+    <View style={[styles.footer, { paddingBottom: insets.bottom + 10 }, footerStyle]}>{footer}</View>
+  ) : null;
+
+  // The scroll view makes room for the keyboard itself, so only the footer moves.
+  if (scroll) {
+    const paddingBottom = footer ? SPACING.gutter : insets.bottom + SPACING.xl;
+    return (
+      <View style={styles.screen}>
+        {header}
+        <KeyboardAwareScrollView
+          ref={scrollRef}
+          bottomOffset={FOCUSED_INPUT_MARGIN}
+          keyboardShouldPersistTaps="handled"
+          style={styles.content}
+          contentContainerStyle={[styles.scrollContent, { paddingBottom }, contentStyle]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>{footerView}</KeyboardStickyView>
+      </View>
+    );
+  }
 
   return (
     <KeyboardAvoidingView
@@ -25,22 +47,8 @@ export default function Screen({ header, footer, scroll = false, scrollRef, cont
       style={styles.screen}
     >
       {header}
-      {scroll ? (
-        <KeyboardAwareScrollView
-          ref={scrollRef}
-          bottomOffset={FOCUSED_INPUT_MARGIN}
-          keyboardShouldPersistTaps="handled"
-          style={styles.content}
-          contentContainerStyle={[styles.scrollContent, { paddingBottom: scrollBottomPadding }, contentStyle]}
-        >
-          {children}
-        </KeyboardAwareScrollView>
-      ) : (
-        <View style={[styles.content, contentStyle]}>{children}</View>
-      )}
-      {footer ? (
-        <View style={[styles.footer, { paddingBottom: insets.bottom + 10 }, footerStyle]}>{footer}</View>
-      ) : null}
+      <View style={[styles.content, contentStyle]}>{children}</View>
+      {footerView}
     </KeyboardAvoidingView>
   );
 }
@@ -54,6 +62,7 @@ const createStyles = (colors) =>
       gap: SPACING.sm,
       paddingHorizontal: SPACING.gutter,
       paddingTop: 10,
+      backgroundColor: colors.background,
       borderTopColor: colors.border,
       borderTopWidth: 1,
     },

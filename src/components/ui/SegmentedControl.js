@@ -26,7 +26,7 @@ export default function SegmentedControl({ options, value, onChange, style }) {
             role="tab"
             aria-selected={option.value === value}
             hitSlop={SPACING.xs}
-            onPress={() => onChange(option.value)}
+            onPress={() => option.value !== value && onChange(option.value)}
             style={styles.segment}
           >
             <AppText

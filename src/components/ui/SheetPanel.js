@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
@@ -15,8 +16,9 @@ import Touchable from "./Touchable";
 const DISMISS_DISTANCE = 100;
 const DISMISS_VELOCITY = 900;
 const DRAG_ACTIVATION_DISTANCE = 6;
+const TOP_DRAG_AREA = { top: 0, height: 64 };
 
-export default function SheetPanel({ title, footer, onClose, children }) {
+export default function SheetPanel({ title, footer, isContentDraggable, onClose, children }) {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
@@ -24,9 +26,13 @@ export default function SheetPanel({ title, footer, onClose, children }) {
   const progress = useOverlayProgress();
   const panelHeight = useSharedValue(windowHeight);
   const dragDistance = useSharedValue(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isScrollable = Math.round(contentHeight) > Math.round(viewportHeight);
 
   const dragGesture = Gesture.Pan()
     .withTestId("sheet-drag")
+    .hitSlop(isContentDraggable && !isScrollable ? 0 : TOP_DRAG_AREA)
     .activeOffsetY(DRAG_ACTIVATION_DISTANCE)
     .onUpdate((event) => dragDistance.set(Math.max(0, event.translationY)))
     .onEnd((event) => {
@@ -46,27 +52,31 @@ export default function SheetPanel({ title, footer, onClose, children }) {
       keyboardVerticalOffset={-insets.bottom}
       style={[styles.container, { paddingTop: insets.top + SPACING.md }]}
     >
-      <Animated.View
-        onLayout={(event) => panelHeight.set(event.nativeEvent.layout.height)}
-        style={[styles.panel, { paddingBottom: insets.bottom + SPACING.gutter }, slideStyle]}
-      >
-        <GestureDetector gesture={dragGesture}>
-          <View collapsable={false}>
-            <Touchable aria-label={t("close")} onPress={onClose} hitSlop={SPACING.sm} style={styles.handle}>
-              <View style={styles.grabber} />
-            </Touchable>
-            {title ? (
-              <AppText variant="title" role="heading" style={styles.title}>
-                {title}
-              </AppText>
-            ) : null}
-          </View>
-        </GestureDetector>
-        <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </Animated.View>
+      <GestureDetector gesture={dragGesture}>
+        <Animated.View
+          onLayout={(event) => panelHeight.set(event.nativeEvent.layout.height)}
+          style={[styles.panel, { paddingBottom: insets.bottom + SPACING.gutter }, slideStyle]}
+        >
+          <Touchable aria-label={t("close")} onPress={onClose} hitSlop={SPACING.sm} style={styles.handle}>
+            <View style={styles.grabber} />
+          </Touchable>
+          {title ? (
+            <AppText variant="title" role="heading" style={styles.title}>
+              {title}
+            </AppText>
+          ) : null}
+          <ScrollView
+            bounces={false}
+            onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </Animated.View>
+      </GestureDetector>
     </KeyboardAvoidingView>
   );
 }

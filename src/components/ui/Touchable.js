@@ -1,18 +1,17 @@
 import { Pressable, StyleSheet } from "react-native";
 
 /** A Pressable that dims while pressed or disabled. */
-export default function Touchable({ role = "button", disabled, style, ...pressableProps }) {
+export default function Touchable({ role = "button", pressedOpacity = 0.7, disabled, style, ...pressableProps }) {
   return (
     <Pressable
       role={role}
       disabled={disabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && { opacity: pressedOpacity }, disabled && styles.disabled]}
       {...pressableProps}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  pressed: { opacity: 0.7 },
   disabled: { opacity: 0.45 },
 });
