@@ -51,7 +51,7 @@ func classify(err error) *Error {
 		return NotFound("route")
 	case status == http.StatusRequestEntityTooLarge:
 		return New(api.ErrorCodePayloadTooLarge, "request body is too large")
-	case status == http.StatusUnsupportedMediaType:
+	case status == http.StatusUnsupportedMediaType, errors.Is(err, http.ErrNotMultipart), errors.Is(err, http.ErrMissingBoundary):
 		return New(api.ErrorCodeUnsupportedMediaType, "Content-Type is not supported")
 	case status >= http.StatusBadRequest && status < http.StatusInternalServerError:
 		return New(api.ErrorCodeInvalidRequest, "request is malformed")

@@ -111,8 +111,7 @@ func (s *Server) CountRows(from string, values ...any) int {
 
 func start(t testing.TB, cfg config.Config, services app.Services, options []Option) *Server {
 	t.Helper()
-	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
-	require.NoError(t, err)
+	listener := Listen(t)
 	cfg.PublicURL = url.URL{Scheme: "http", Host: fmt.Sprintf("localhost:%d", listener.Addr().(*net.TCPAddr).Port)}
 	for _, option := range options {
 		option(&cfg, &services)
