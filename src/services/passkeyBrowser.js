@@ -7,7 +7,7 @@ export const passkeyBrowser = {
    * @returns {Promise<import("../api/generated/types").PasskeyCodeExchange | null>}
    */
   async authorize(authorizationEndpoint, extraParams) {
-    const redirectUri = makeRedirectUri({ scheme: "koyoi", path: "passkey" });
+    const redirectUri = makeRedirectUri({ native: "koyoi://passkey" });
     const request = new AuthRequest({ clientId: "koyoi", redirectUri, extraParams });
     // An ephemeral session shares no history or cookies with the member's browser.
     const result = await request.promptAsync({ authorizationEndpoint }, { preferEphemeralSession: true });
