@@ -8,3 +8,9 @@ input,
 textarea {
   outline: none;
 }
+
+/* A screen below the top one keeps its layout, as on a phone. Without a layout, its list loses the scroll position. */
+[aria-hidden="true"][style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -17,7 +17,7 @@ export default function PremiumStatusRow() {
       icon={Crown}
       iconColor="premium"
       title={t("premium.title")}
-      value={isPremium ? t("premium.until", { date: formatDate(expiresAt) }) : t("premium.inactive")}
+      subtitle={isPremium ? t("premium.until", { date: formatDate(expiresAt) }) : t("premium.inactive")}
       onPress={() => navigation.navigate("Premium")}
     />
   );

@@ -2,7 +2,7 @@ export default {
   step: "ステップ {{step}} / {{total}}",
   welcome: {
     tagline: "知り合いには話せない恋バナを、\n今宵ここで。",
-    promise: "本名・連絡先・位置情報は使いません",
+    promise: "本名・連絡先・位置情報は不要",
     age: "17歳以上です",
     ageRequired: "Koyoiは17歳以上の方が対象です。年齢を確認してください。",
     email: "メールで続ける",
@@ -12,7 +12,7 @@ export default {
   },
   email: {
     title: "メールアドレスを入力",
-    subtitle: "6桁のコードをお送りします。パスワードは不要です。",
+    subtitle: "6桁のコードをお送りします。\nパスワードは不要です。",
     label: "メールアドレス",
     privacy: "アドレスが公開されたり、検索に使われたりすることはありません。メールにアプリの内容は書かれません。",
     submit: "コードを送信",
@@ -28,7 +28,7 @@ export default {
   },
   profile: {
     title: "ペンネームを決めよう",
-    subtitle: "ほかで使っていない名前がおすすめです。",
+    subtitle: "ほかでは使っていない名前が安心です",
     handle: "ユーザーID",
     handleHint: "英数字と _ で3〜20文字。あとから変更はできません。",
     handleAvailable: "このユーザーIDは使えます。",

@@ -33,7 +33,7 @@ export default {
   },
   export: {
     title: "データを書き出す",
-    subtitle: "投稿・カレンダー・写真をZIPで保存",
+    subtitle: "投稿や写真をZIPで保存",
     preparing: "ファイルを準備しています…",
   },
   signOut: {
@@ -74,12 +74,12 @@ export default {
     summary: "すべてのデータはすぐに非表示になり、30日以内に完全に消去されます。",
     stories: { title: "投稿とコメント", subtitle: "匿名で投稿したものも含みます" },
     calendar: { title: "思い出カレンダー", subtitle: "すべての予定・写真・リマインダー" },
-    profile: { title: "プロフィール・いいね・フォロー", subtitle: "@{{handle}} は30日間だれも使えません" },
+    profile: { title: "プロフィールとフォロー", subtitle: "@{{handle}} は30日間だれも使えません" },
     subscription: "プレミアムは自動では解約されません。App StoreまたはGoogle Playで解約してください。",
     beforeLeaving: "削除する前に",
     submit: "アカウントを削除する",
     dialog: {
-      title: "@{{handle}} を削除しますか？",
+      title: "@{{handle}} を\n削除しますか？",
       message: "名前つきの投稿も匿名の投稿も同時に消え、元に戻せません。プレミアムはストアでの解約が必要です。",
       confirmLabel: "完全に削除する",
       cancelLabel: "削除しない",
