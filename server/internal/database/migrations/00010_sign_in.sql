@@ -12,3 +12,7 @@ CREATE TABLE key_fingerprints (
   name text PRIMARY KEY,
   fingerprint bytea NOT NULL
 );
+
+-- For the cleanup job.
+CREATE INDEX sessions_expires_at_idx ON sessions (expires_at);
+CREATE INDEX users_without_profile_idx ON users (created_at) WHERE handle IS NULL;

@@ -1,0 +1,2 @@
+// Package fake holds the outside services of the development server and tests.
+package fake
