@@ -19,7 +19,7 @@ import (
 // StartPostgres starts the cluster in directory/postgres, creating it when it is missing. Each setting has the form
 // "name=value". The URL names the database "koyoi", which the caller or the development server creates.
 func StartPostgres(directory string, settings ...string) (*Process, error) {
-	output, err := exec.Command("pg_config", "--bindir").Output()
+	output, err := exec.Command("pg_config", "--bindir").Output() //nolint:noctx // It exits at once.
 	if err != nil {
 		return nil, fmt.Errorf("locate the PostgreSQL binaries with pg_config: %w", err)
 	}
@@ -72,7 +72,7 @@ func createCluster(binaryDirectory, dataDirectory string, credential *syscall.Cr
 			return err
 		}
 	}
-	command := exec.Command(filepath.Join(binaryDirectory, "initdb"),
+	command := exec.Command(filepath.Join(binaryDirectory, "initdb"), //nolint:noctx // It exits within seconds.
 		"--pgdata", dataDirectory, "--username=postgres", "--auth=trust", "--encoding=UTF8", "--locale=C", "--no-sync")
 	command.SysProcAttr = &syscall.SysProcAttr{Credential: credential}
 	if output, err := command.CombinedOutput(); err != nil {

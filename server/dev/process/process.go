@@ -40,7 +40,7 @@ func (p *Process) Start() error {
 	}
 	defer logFile.Close()
 
-	command := exec.Command(p.arguments[0], p.arguments[1:]...)
+	command := exec.Command(p.arguments[0], p.arguments[1:]...) //nolint:noctx // Stop and Kill end it.
 	command.Env = append(os.Environ(), p.environment...)
 	command.Stdout, command.Stderr = logFile, logFile
 	command.SysProcAttr = &syscall.SysProcAttr{Credential: p.credential}

@@ -11,7 +11,8 @@ import (
 // Build compiles the main package at importPath into directory and returns the executable's path.
 func Build(directory, importPath string) (string, error) {
 	executablePath := filepath.Join(directory, filepath.Base(importPath))
-	if output, err := exec.Command("go", "build", "-o", executablePath, importPath).CombinedOutput(); err != nil {
+	command := exec.Command("go", "build", "-o", executablePath, importPath) //nolint:noctx // Ctrl-C reaches it directly.
+	if output, err := command.CombinedOutput(); err != nil {
 		return "", fmt.Errorf("build %s: %w: %s", importPath, err, output)
 	}
 	return executablePath, nil
@@ -32,7 +33,7 @@ func StartServer(arguments []string, environment ...string) (*Process, error) {
 		stopSignal:  syscall.SIGTERM,
 		logPath:     arguments[0] + ".log",
 		checkReady: func() error {
-			response, err := http.Get(url + "/readyz")
+			response, err := http.Get(url + "/readyz") //nolint:noctx // The server times the request out.
 			if err != nil {
 				return err
 			}

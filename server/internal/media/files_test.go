@@ -54,6 +54,16 @@ func encodePNG(t *testing.T, picture image.Image) []byte {
 	return file.Bytes()
 }
 
+// encodePNGWithOrientation inserts an eXIf chunk after the header chunk.
+func encodePNGWithOrientation(t *testing.T, picture image.Image, orientation byte) []byte {
+	t.Helper()
+	const headerEnd = 33
+	exif := buildEXIF(orientation)
+	chunk := slices.Concat(binary.BigEndian.AppendUint32(nil, uint32(len(exif))), []byte("eXIf"), exif)
+	chunk = binary.BigEndian.AppendUint32(chunk, crc32.ChecksumIEEE(chunk[4:]))
+	return slices.Insert(encodePNG(t, picture), headerEnd, chunk...)
+}
+
 // encodePNGDeclaring returns a one-pixel PNG whose header declares the given size.
 func encodePNGDeclaring(t *testing.T, width, height uint32) []byte {
 	t.Helper()

@@ -64,6 +64,14 @@ func TestUploadFindsTheOrientationAfterXMP(t *testing.T) {
 	assert.Equal(t, image.Pt(20, 40), image.Pt(stored.Width, stored.Height))
 }
 
+func TestUploadAppliesTheOrientationOfAPNG(t *testing.T) {
+	hana := apptest.New(t).NewMember("hana")
+
+	stored := uploadPostImage(hana, encodePNGWithOrientation(t, newMarkedPicture(), 6))
+
+	assert.Equal(t, image.Pt(20, 40), image.Pt(stored.Width, stored.Height))
+}
+
 func TestUploadAcceptsDamagedMetadata(t *testing.T) {
 	hana := apptest.New(t).NewMember("hana")
 
@@ -148,6 +156,15 @@ func TestUploadRefusesABodyThatIsNoCompleteForm(t *testing.T) {
 
 		assert.Equal(t, 4, response.Status/100, "%s: %s", contentType, response.Body)
 	}
+}
+
+func TestUploadsAreRateLimited(t *testing.T) {
+	hana := apptest.New(t).NewMember("hana")
+	for range 500 {
+		hana.Upload(api.MediaPurposePost, nil).RequireError(api.ErrorCodeUnsupportedMediaType)
+	}
+
+	hana.Upload(api.MediaPurposePost, nil).RequireError(api.ErrorCodeRateLimited)
 }
 
 func TestUploadIsUnavailableWithoutTheMediaDirectory(t *testing.T) {

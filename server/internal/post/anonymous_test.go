@@ -39,6 +39,17 @@ func TestAnonymousBanEndsOnlyAnonymousPosting(t *testing.T) {
 	named.RequireStatus(http.StatusCreated)
 }
 
+func TestAnonymousBanRefusesRewritingAnAnonymousPost(t *testing.T) {
+	server := apptest.New(t)
+	hana := server.NewMember("hana")
+	post := hana.CreateAnonymousPost("Story")
+	server.Exec("INSERT INTO anonymous_bans VALUES ('post', ?, ?)", hana.CreateAnonymousPost("Banned story").ID, hana.ID)
+
+	hana.Patch(buildPostPath(post.ID), apptest.Object{"body": "Edited"}).RequireError(api.ErrorCodeAnonymousPostingDisabled)
+
+	assert.Equal(t, post, hana.GetPost(post.ID))
+}
+
 func TestHideAffectsOnePostForOneMember(t *testing.T) {
 	server := apptest.New(t)
 	hana, yuki, sora := server.NewMember("hana"), server.NewMember("yuki"), server.NewMember("sora")

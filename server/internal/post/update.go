@@ -11,6 +11,7 @@ import (
 
 	"koyoi.app/server/internal/api"
 	"koyoi.app/server/internal/model"
+	"koyoi.app/server/internal/posting"
 	"koyoi.app/server/internal/searchindex"
 	"koyoi.app/server/internal/session"
 )
@@ -92,6 +93,12 @@ func saveEdit(tx *gorm.DB, stored, edited model.Post) error {
 	}
 	if !hasContentChanged(stored, edited) {
 		return nil
+	}
+	// Rewriting an old anonymous post would otherwise get around an anonymous ban.
+	if edited.IsAnonymous {
+		if err := posting.CheckAnonymousAllowed(tx, edited.AuthorID); err != nil {
+			return err
+		}
 	}
 	if err := tx.Model(&edited).Update("edited_at", gorm.Expr("clock_timestamp()")).Error; err != nil {
 		return err
