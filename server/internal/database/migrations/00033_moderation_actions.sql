@@ -76,8 +76,9 @@ BEGIN
 
   FOR ban IN
     UPDATE active_sanctions SET undone_at = now()
-    WHERE action = 'ban' AND author_id = target.author_id AND is_anonymous = target.is_anonymous
-      AND (NOT is_anonymous OR (target_type = target.target_type AND target_id = target.target_id))
+    WHERE action = 'ban' AND (
+      (target_type = target.target_type AND target_id = target.target_id)
+      OR (author_id = target.named_author_id AND NOT is_anonymous))
     RETURNING target_type, target_id
   LOOP
     IF NOT EXISTS (SELECT FROM active_sanctions WHERE target_type = ban.target_type AND target_id = ban.target_id) THEN

@@ -17,9 +17,10 @@ CREATE VIEW console.events AS
 SELECT id, title, description, banner_url, hashtag, category, starts_at, ends_at FROM events ORDER BY starts_at DESC, id DESC;
 
 -- The functions run with their owner's privileges. pg_temp comes last, so a temporary table cannot shadow a real one.
+-- client_min_messages keeps debug_print_plan from sending the caller a plan, whose constants include author ids.
 -- +goose StatementBegin
 CREATE FUNCTION console.apply_action(target_type text, target_id uuid, action text) RETURNS void
-LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp SET client_min_messages = error AS $$
 BEGIN
   PERFORM apply_moderation_action(NULL, target_type, target_id, action);
 END $$;
