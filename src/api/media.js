@@ -8,6 +8,9 @@ const STALL_TIMEOUT_MS = 30_000;
 /** @type {import("./errors").ApiError} */
 const MISSING_PHOTO_ERROR = { status: 0, code: "photo_missing", message: "The photo's file is not on the device." };
 
+/** @type {import("./errors").ApiError} */
+const OVERSIZED_PHOTO_ERROR = { status: 413, code: "payload_too_large", message: "The photo exceeds the size limit." };
+
 /** A large photo on a slow connection may take minutes, so the timeout restarts with each progress event. */
 async function sendPhoto({ apiUrl, photoFiles }, token, { path, purpose, onProgress }) {
   const controller = new AbortController();
@@ -25,6 +28,8 @@ async function sendPhoto({ apiUrl, photoFiles }, token, { path, purpose, onProgr
         onProgress?.(fraction);
       },
     });
+    // A proxy's size limit answers without JSON, and repeating the upload would never succeed.
+    if (status === OVERSIZED_PHOTO_ERROR.status) return { error: OVERSIZED_PHOTO_ERROR };
     const data = JSON.parse(body);
     return status < 300 ? { data } : { error: parseErrorResponse(status, data) };
   } catch {

@@ -1,3 +1,4 @@
+import { StackActions } from "@react-navigation/native";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { useTranslation } from "react-i18next";
 
@@ -13,6 +14,9 @@ export default function usePostedToast() {
     showToast({
       icon: CircleCheck,
       message: t("outbox.posted"),
-      action: { label: t("outbox.view"), onPress: () => navigationRef.navigate("PostDetail", { postId: post.id }) },
+      action: {
+        label: t("outbox.view"),
+        onPress: () => navigationRef.dispatch(StackActions.push("PostDetail", { postId: post.id })),
+      },
     });
 }

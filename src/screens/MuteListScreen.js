@@ -2,6 +2,7 @@ import Volume2 from "lucide-react-native/icons/volume-2";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { getListItems } from "../api/cursorList";
 import { useListMutesInfiniteQuery } from "../api/users";
 import UnmuteButton from "../components/profile/UnmuteButton";
 import UserRow from "../components/profile/UserRow";
@@ -22,6 +23,7 @@ function renderUser({ item: user }) {
 export default function MuteListScreen() {
   const { t } = useTranslation("profile");
   const query = useListMutesInfiniteQuery(undefined, { refetchOnMountOrArgChange: true });
+  const hasMutedUsers = getListItems(query.currentData).length > 0;
 
   return (
     <Screen header={<StackHeader title={t("mute.listTitle")} />}>
@@ -30,9 +32,11 @@ export default function MuteListScreen() {
         renderItem={renderUser}
         gap={SPACING.sm}
         header={
-          <AppText variant="footnote" color="textMuted" style={styles.hint}>
-            {t("mute.listHint")}
-          </AppText>
+          hasMutedUsers && (
+            <AppText variant="footnote" color="textMuted" style={styles.hint}>
+              {t("mute.listHint")}
+            </AppText>
+          )
         }
         skeleton={
           <Card>

@@ -171,6 +171,16 @@ describe("the photos of a queued story", () => {
     expect(services.photoFiles.paths.size).toBe(0);
   });
 
+  test("refuse the story when a proxy rejects their size", async () => {
+    const { services, store } = await openDevice();
+    services.photoFiles.upload = async () => ({ status: 413, body: "<html>Request Entity Too Large</html>" });
+    queueDraft(store, { photos: await savePhotos(services, 1) });
+
+    await store.dispatch(deliverOutbox());
+
+    expect(selectOutboxItems(store.getState())).toMatchObject([{ error: { code: "payload_too_large" } }]);
+  });
+
   test("refuse the story when a file is missing", async () => {
     const { store } = await openDevice();
     queueDraft(store, { photos: [{ path: "account/missing.jpg" }] });

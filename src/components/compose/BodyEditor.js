@@ -8,7 +8,6 @@ import useThemedStyles from "../../hooks/useThemedStyles";
 import { getBackground } from "../../theme/backgrounds";
 import { RADIUS, SPACING, withAlpha } from "../../theme/tokens";
 import { isShortStory, TEXT_STYLES } from "../../theme/typography";
-import PiiWarning from "../privacy/PiiWarning";
 import BackgroundPanel from "../ui/BackgroundPanel";
 import FieldError from "../ui/FieldError";
 import Input from "../ui/Input";
@@ -29,7 +28,10 @@ export default function BodyEditor({ control, disabled }) {
   return (
     <>
       <FieldError message={fieldState.error && t(fieldState.error.message)} />
-      <BackgroundPanel backgroundId={backgroundId} style={[styles.panel, !gradient && styles.plainPanel]}>
+      <BackgroundPanel
+        backgroundId={backgroundId}
+        style={[styles.panel, !gradient && styles.plainPanel, fieldState.invalid && styles.invalidPanel]}
+      >
         {/* The input is only as high as its text, so the rest of the panel passes taps on to it. */}
         <Pressable
           accessible={false}
@@ -52,7 +54,6 @@ export default function BodyEditor({ control, disabled }) {
           />
         </Pressable>
       </BackgroundPanel>
-      <PiiWarning text={field.value} onChangeText={field.onChange} />
     </>
   );
 }
@@ -61,6 +62,7 @@ const createStyles = (colors) =>
   StyleSheet.create({
     panel: { borderRadius: RADIUS.card },
     plainPanel: { backgroundColor: colors.surface, borderColor: colors.border, borderWidth: 1 },
+    invalidPanel: { borderColor: colors.danger, borderWidth: 1 },
     content: { minHeight: 220, padding: SPACING.lg },
     centeredContent: { justifyContent: "center" },
     text: { ...TEXT_STYLES.body, textAlignVertical: "top" },

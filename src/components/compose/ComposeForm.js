@@ -10,6 +10,7 @@ import Screen from "../ui/Screen";
 import StackHeader from "../ui/StackHeader";
 import BackgroundPicker from "./BackgroundPicker";
 import BodyEditor from "./BodyEditor";
+import BodyPiiWarning from "./BodyPiiWarning";
 import CategoryField from "./CategoryField";
 import ComposeOptions from "./ComposeOptions";
 import ComposeToolbar from "./ComposeToolbar";
@@ -19,7 +20,7 @@ import RefusalNotice from "./RefusalNotice";
 
 /**
  * The layout that the three composers share. It takes the result of `useComposeForm`. Each field subscribes to its
- * own value, so a keystroke renders only the body and the toolbar.
+ * own value, so a keystroke renders only the body and the footer.
  * @param {object} props
  * @param {Record<string, number>} [props.progressByPath] Upload fractions by photo path.
  * @param {boolean} [props.isAutosaved]
@@ -74,6 +75,7 @@ export default function ComposeForm({
       }
       footer={
         <>
+          {isSubmitting ? null : <BodyPiiWarning control={control} />}
           {isDenied ? <PhotoPermissionBanner /> : null}
           <ComposeToolbar
             control={control}

@@ -24,6 +24,10 @@ export default function QueuedPostComposer({ outboxId: id }) {
   const progressByPath = useSelector((state) => selectUploadProgress(state, id));
   const [initialItem] = useState(item);
 
+  function saveEdit(draft) {
+    if (item && !progressByPath) dispatch(outboxActions.itemEdited({ id, draft }));
+  }
+
   function postDraft() {
     dispatch(outboxActions.itemResubmitted(id));
     return submitItem(id);
@@ -32,7 +36,7 @@ export default function QueuedPostComposer({ outboxId: id }) {
   const composer = useComposeForm({
     initialDraft: initialItem?.draft ?? EMPTY_DRAFT,
     initialError: initialItem?.error,
-    onChange: (draft) => dispatch(outboxActions.itemEdited({ id, draft })),
+    onChange: saveEdit,
     onSubmit: postDraft,
   });
 

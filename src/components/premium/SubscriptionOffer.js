@@ -58,7 +58,7 @@ export default function SubscriptionOffer() {
   );
 
   return (
-    <PremiumLayout headline={t("headline")} footer={footer}>
+    <PremiumLayout headline={t("headline")} footer={products?.length === 0 ? null : footer}>
       <TermList
         products={products}
         selectedId={selectedId}

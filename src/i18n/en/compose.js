@@ -45,11 +45,11 @@ export default {
     permissionDenied: "Koyoi can't open your photos. Allow access in Settings to add one.",
   },
   pii: {
-    phone: "“{{value}}” looks like a phone number. It could tell people who you are.",
-    email: "“{{value}}” looks like an email address. It could tell people who you are.",
-    postalCode: "“{{value}}” looks like a postal code. It could tell people where you live.",
-    link: "“{{value}}” looks like a link. It could tell people who you are.",
-    socialId: "“{{value}}” looks like a social media ID. It could tell people who you are.",
+    phone: "“{{value}}” looks like a phone number. It could identify you.",
+    email: "“{{value}}” looks like an email address. It could identify you.",
+    postalCode: "“{{value}}” looks like a postal code. It could show where you live.",
+    link: "“{{value}}” looks like a link. It could identify you.",
+    socialId: "“{{value}}” looks like a social media ID. It could identify you.",
   },
   discard: {
     label: "Discard story",

@@ -22,7 +22,7 @@ export default {
   legal: { terms: "Terms", privacy: "Privacy" },
   unavailable: {
     title: "Purchases are unavailable",
-    message: "Koyoi can't reach the store on this device right now.",
+    message: "The store can't be reached right now.",
   },
   outcomes: {
     pending: "Your purchase is waiting for approval. Premium unlocks as soon as the store confirms it.",

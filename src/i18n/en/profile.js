@@ -27,7 +27,7 @@ export default {
     changePhoto: "Change photo",
     addPhoto: "Add a photo",
     removePhoto: "Remove photo",
-    photoHint: "Everyone can see it, so choose one that doesn't show who you are.",
+    photoHint: "Everyone sees it. Pick one that won't identify you.",
     displayName: "Display name",
     bio: "Bio",
     bioPlaceholder: "A line or two about you",
