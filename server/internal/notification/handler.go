@@ -17,8 +17,8 @@ import (
 	"koyoi.app/server/internal/visibility"
 )
 
-// maxUnreadCount bounds the cost of counting, which checks the visibility of each row. The badge shows it as "99+".
-const maxUnreadCount = 100
+// maxUnreadCount bounds the cost of counting, which checks the visibility of each row.
+const maxUnreadCount = 1000
 
 // Handler implements the notification operations.
 type Handler struct {

@@ -130,12 +130,12 @@ func TestMarkingReadLeavesNotificationsAfterUntil(t *testing.T) {
 	assert.Equal(t, []bool{false, true}, []bool{notifications[0].Read, notifications[1].Read})
 }
 
-func TestUnreadCountStopsAt100(t *testing.T) {
+func TestUnreadCountStopsAt1000(t *testing.T) {
 	server := apptest.New(t)
 	hana := server.NewMember("hana")
 
-	server.Exec(`WITH followers AS (INSERT INTO users (handle) SELECT 'member_' || generate_series(1, 101) RETURNING id)
+	server.Exec(`WITH followers AS (INSERT INTO users (handle) SELECT 'member_' || generate_series(1, 1001) RETURNING id)
 		SELECT create_notification('follow', ?, id) FROM followers`, hana.ID)
 
-	assert.Equal(t, 100, hana.GetUnreadCount())
+	assert.Equal(t, 1000, hana.GetUnreadCount())
 }

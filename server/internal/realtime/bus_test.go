@@ -119,20 +119,28 @@ func TestFrozenRedisDelaysNoRequest(t *testing.T) {
 	server := apptest.New(t, withRedisURL("redis://"+frozenRedis.Addr().String()), withPush(&fake.Push{}))
 	hana, yui := server.NewMember("hana"), server.NewMember("yui")
 	hana.RegisterPushToken("device")
-
-	// A request that waited for Redis would take the shortest Redis timeout in every round; a busy machine slows only some.
-	const redisTimeout = 200 * time.Millisecond
-	var durations []time.Duration
-	for range 10 {
-		start := time.Now()
-		post := hana.CreatePost("A story")
-		yui.Like(post.ID)
-		yui.Comment(post.ID, "Hello")
-		yui.Get("/feeds/new").RequireSuccess()
-		durations = append(durations, time.Since(start))
+	var post api.Post
+	requests := []func(){
+		func() { post = hana.CreatePost("A story") },
+		func() { yui.Like(post.ID) },
+		func() { yui.Comment(post.ID, "Hello") },
+		func() { yui.Get("/feeds/new").RequireSuccess() },
 	}
 
-	assert.Less(t, slices.Min(durations), redisTimeout)
+	durations := make([][]time.Duration, len(requests))
+	for range 10 {
+		for index, sendRequest := range requests {
+			start := time.Now()
+			sendRequest()
+			durations[index] = append(durations[index], time.Since(start))
+		}
+	}
+
+	// Waiting for Redis would cost its shortest timeout in every round, whereas a busy machine slows only some rounds.
+	const redisTimeout = 200 * time.Millisecond
+	for index := range requests {
+		assert.Less(t, slices.Min(durations[index]), redisTimeout, "request %d", index)
+	}
 }
 
 func TestRealtimeResumesWhenRedisReturns(t *testing.T) {

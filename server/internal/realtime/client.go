@@ -68,6 +68,9 @@ func newClient(userID, sessionID uuid.UUID) *client {
 
 // send never blocks: a client that has fallen a whole buffer behind is disconnected.
 func (c *client) send(message *serverMessage) {
+	if c.lifetime.Err() != nil {
+		return // A revoked client stays registered until its connection has closed.
+	}
 	select {
 	case c.sendBuffer <- message:
 	default:
