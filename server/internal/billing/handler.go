@@ -85,16 +85,14 @@ func verifyReceipt(ctx context.Context, store Store, platform api.Platform, rece
 	return fetchStatus(ctx, store, platform, subscriptionID)
 }
 
-// fetchStatus returns a status with its key and checkedAt set, also when it returns an error.
 func fetchStatus(ctx context.Context, store Store, platform api.Platform, subscriptionID string) (purchaseStatus, error) {
-	status := purchaseStatus{platform: platform, subscriptionID: subscriptionID, checkedAt: time.Now()}
+	checkedAt := time.Now()
 	subscription, err := store.GetSubscription(ctx, subscriptionID)
 	if err != nil {
-		return status, err
+		return purchaseStatus{}, err
 	}
 	if !slices.Contains(ProductIDs, subscription.ProductID) {
-		return status, fmt.Errorf("%w: unknown product id", ErrInvalidReceipt)
+		return purchaseStatus{}, fmt.Errorf("%w: unknown product id", ErrInvalidReceipt)
 	}
-	status.Subscription = subscription
-	return status, nil
+	return purchaseStatus{Subscription: subscription, platform: platform, subscriptionID: subscriptionID, checkedAt: checkedAt}, nil
 }

@@ -9,6 +9,7 @@ import (
 
 	"koyoi.app/server/internal/api"
 	"koyoi.app/server/internal/jobs"
+	"koyoi.app/server/internal/model"
 )
 
 const (
@@ -47,14 +48,22 @@ func recheckPurchases(ctx context.Context, db *gorm.DB, platform api.Platform, s
 		if claim.Error != nil || claim.RowsAffected == 0 {
 			return claim.Error
 		}
-
-		// A subscription that the store no longer knows is saved with an empty status, which ends it.
-		status, err := fetchStatus(ctx, store, platform, subscriptionID)
-		if err != nil && !errors.Is(err, ErrInvalidReceipt) {
-			return err
-		}
-		if err := db.Transaction(func(tx *gorm.DB) error { return saveStatus(tx, status) }); err != nil {
+		if err := recheckPurchase(ctx, db, platform, store, subscriptionID); err != nil {
 			return err
 		}
 	}
+}
+
+func recheckPurchase(ctx context.Context, db *gorm.DB, platform api.Platform, store Store, subscriptionID string) error {
+	status, err := fetchStatus(ctx, store, platform, subscriptionID)
+	if errors.Is(err, ErrInvalidReceipt) {
+		// A store reports a refund as a status. Not knowing a subscription may come from a wrong setting, so the paid term
+		// stands, with one more check at its end.
+		return db.Model(&model.Purchase{}).Where(keyCondition, platform, subscriptionID).
+			Update("next_check_at", gorm.Expr("CASE WHEN expires_at > now() THEN expires_at END")).Error
+	}
+	if err != nil {
+		return err
+	}
+	return db.Transaction(func(tx *gorm.DB) error { return saveStatus(tx, status) })
 }

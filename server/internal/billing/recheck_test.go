@@ -93,6 +93,17 @@ func TestRecheckSkipsAPurchaseThatExpiredLongAgo(t *testing.T) {
 	assert.Equal(t, 1, f.store.GetRequestCount())
 }
 
+func TestSubscriptionThatTheStoreNoLongerKnowsKeepsItsPaidTerm(t *testing.T) {
+	f := newPlayStoreFixture(t)
+	subscription := buildSubscription(storetest.StateActive, 30)
+	f.buy(subscription)
+	f.Exec("UPDATE purchases SET subscription_id = 'unknown'")
+
+	f.recheckAfter(checkInterval)
+
+	assert.Equal(t, toEntitlement(subscription), getEntitlement(f.buyer))
+}
+
 func failRecheck(t *testing.T, f fixture, status int) {
 	t.Helper()
 	f.store.FailWith(status)

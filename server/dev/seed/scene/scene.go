@@ -100,7 +100,8 @@ func drawStars(c canvas) {
 	c.fillGradient(0, height, 0x0b1030, 0x1d2a63, 0x3f6fa3)
 	for range 260 {
 		x, y, radius := c.pickBetween(0, width), c.pickBetween(0, height), c.pickBetween(1, 3)
-		nearness := 1 + 3*math.Pow(y/height, 3)
+		depth := y / height
+		nearness := 1 + 3*depth*depth*depth
 		c.fillGlow(x, y, 7*radius*nearness, 0x8fd8ff, 0.45)
 		c.fillDisc(x, y, radius*nearness*0.7, 0xe6f7ff, 0.9)
 	}

@@ -73,7 +73,7 @@ type errorDetail struct {
 }
 
 // isAboutToken reports whether the error refuses the purchase token. A 404 can also mean a wrong package name, which
-// must not end anyone's subscription.
+// is the operator's fault and not the receipt's.
 func (e apiError) isAboutToken() bool {
 	if e.Code == http.StatusNotFound {
 		return slices.Contains(e.Errors, errorDetail{Reason: "purchaseTokenNotFound"})
