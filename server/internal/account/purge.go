@@ -31,6 +31,10 @@ var purgeSteps = []string{
 		SELECT follower_id FROM follows WHERE followee_id = @user_id LIMIT 1)`,
 }
 
+// Two runs of the job take turns: otherwise one would find its row deleted by the other and end the step early. The
+// cascade from a popular post may outlast a request's statement timeout.
+const beginStepSQL = `SELECT pg_advisory_xact_lock(hashtext('account:purge')), set_config('statement_timeout', '10min', true)`
+
 // PurgeDeleted erases the rows and files of deleted accounts, and the handle reservations that have ended.
 func (h *Handler) PurgeDeleted(ctx context.Context) error {
 	db := h.DB.WithContext(ctx)
@@ -60,13 +64,22 @@ func purgeUser(db *gorm.DB, userID uuid.UUID) error {
 		return err
 	}
 	// The cascade reaches calendar rows, which row security would hide from a DELETE of their own.
-	return db.Delete(&model.User{}, "id = ?", userID).Error
+	return repeatUntilDone(db, "DELETE FROM users WHERE id = @user_id", userID)
 }
 
 func repeatUntilDone(db *gorm.DB, statement string, userID uuid.UUID) error {
-	for {
-		if result := db.Exec(statement, sql.Named("user_id", userID)); result.Error != nil || result.RowsAffected == 0 {
+	for hasDeleted := true; hasDeleted; {
+		err := db.Transaction(func(tx *gorm.DB) error {
+			if err := tx.Exec(beginStepSQL).Error; err != nil {
+				return err
+			}
+			result := tx.Exec(statement, sql.Named("user_id", userID))
+			hasDeleted = result.RowsAffected > 0
 			return result.Error
+		})
+		if err != nil {
+			return err
 		}
 	}
+	return nil
 }

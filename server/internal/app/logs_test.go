@@ -3,6 +3,7 @@ package app_test
 import (
 	"encoding/json"
 	"maps"
+	"regexp"
 	"slices"
 	"testing"
 
@@ -29,7 +30,8 @@ func TestRequestLogHoldsThePatternStatusDurationAndID(t *testing.T) {
 	response := hana.Get("/users/" + hana.ID.String())
 
 	var line map[string]any
-	require.NoError(t, json.Unmarshal([]byte(readLogs(server)), &line))
+	requestLine := regexp.MustCompile(`.*"msg":"request".*`).FindString(readLogs(server))
+	require.NoError(t, json.Unmarshal([]byte(requestLine), &line))
 	assert.ElementsMatch(t, []string{"time", "level", "msg", "method", "route", "status", "duration_us", "request_id"}, slices.Collect(maps.Keys(line)))
 	assert.Subset(t, line, map[string]any{"route": "/users/:id", "status": 200.0, "request_id": response.Header.Get("X-Request-Id")})
 }

@@ -5,29 +5,37 @@ import (
 	"strings"
 
 	"github.com/stretchr/testify/require"
-	"gorm.io/gorm"
 )
 
-// FindTablesContaining returns the tables with a row whose text holds any of the values. It looks past row security.
-func (s *Server) FindTablesContaining(values ...string) []string {
-	s.t.Helper()
-	var tables, matchingTables []string
-	require.NoError(s.t, s.DB.Raw("SELECT tablename FROM pg_tables WHERE schemaname = 'public'").Scan(&tables).Error)
+const listTablesSQL = `SELECT relname AS name, relforcerowsecurity AS forces_row_security FROM pg_class
+	WHERE relkind = 'r' AND relnamespace = CAST('public' AS regnamespace)`
 
-	tx := s.DB.Begin()
-	defer tx.Rollback()
-	for _, table := range tables {
-		content := s.dumpTable(tx, table)
-		if slices.ContainsFunc(values, func(value string) bool { return strings.Contains(content, value) }) {
-			matchingTables = append(matchingTables, table)
-		}
-	}
-	return matchingTables
+type table struct {
+	Name              string
+	ForcesRowSecurity bool
 }
 
-func (s *Server) dumpTable(tx *gorm.DB, table string) (content string) {
+// FindTablesContaining returns the tables with a row whose text holds any of the values. It looks past row security.
+func (s *Server) FindTablesContaining(values ...string) (tableNames []string) {
 	s.t.Helper()
-	require.NoError(s.t, tx.Exec("ALTER TABLE "+table+" NO FORCE ROW LEVEL SECURITY").Error)
-	require.NoError(s.t, tx.Raw("SELECT coalesce(string_agg(t::text, ' '), '') FROM "+table+" t").Scan(&content).Error)
+	var tables []table
+	require.NoError(s.t, s.DB.Raw(listTablesSQL).Scan(&tables).Error)
+	for _, table := range tables {
+		content := s.dumpTable(table)
+		if slices.ContainsFunc(values, func(value string) bool { return strings.Contains(content, value) }) {
+			tableNames = append(tableNames, table.Name)
+		}
+	}
+	return tableNames
+}
+
+func (s *Server) dumpTable(table table) (content string) {
+	s.t.Helper()
+	tx := s.DB.Begin()
+	defer tx.Rollback()
+	if table.ForcesRowSecurity {
+		require.NoError(s.t, tx.Exec("ALTER TABLE "+table.Name+" NO FORCE ROW LEVEL SECURITY").Error)
+	}
+	require.NoError(s.t, tx.Raw("SELECT coalesce(string_agg(t::text, ' '), '') FROM "+table.Name+" t").Scan(&content).Error)
 	return content
 }
