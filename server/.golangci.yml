@@ -24,6 +24,10 @@ linters:
   exclusions:
     presets:
       - std-error-handling
+    rules:
+      # The client runs in several goroutines, where require must not be called.
+      - path: internal/apptest/client.go
+        linters: [testifylint]
 
 formatters:
   enable:

@@ -91,7 +91,7 @@ func (a *App) wireAccounts(ctx context.Context) (accountHandlers, error) {
 	}
 
 	webpage.RegisterRoutes(a.Echo)
-	handlers.passkeyHandler.RegisterRoutes(a.Echo,
+	handlers.RegisterPageRoutes(a.Echo,
 		middleware.BodyLimit(maxBodyBytes), middleware.ContextTimeout(requestTimeout), client.Identify)
 	a.Jobs.Schedule(account.PurgeJob, accountJobInterval, handlers.PurgeDeleted)
 	a.Jobs.Schedule(auth.CleanupJob, accountJobInterval, handlers.DeleteExpired)

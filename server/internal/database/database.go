@@ -61,10 +61,11 @@ func openPool(url string, settings map[string]string) (*sql.DB, error) {
 	}
 	config.ConnectTimeout = connectTimeout
 	maps.Copy(config.RuntimeParams, settings)
-	return stdlib.OpenDB(*config, stdlib.OptionAfterConnect(scanTimesInUTC)), nil
+	return stdlib.OpenDB(*config, stdlib.OptionAfterConnect(registerTypes)), nil
 }
 
-func scanTimesInUTC(_ context.Context, connection *pgx.Conn) error {
+func registerTypes(_ context.Context, connection *pgx.Conn) error {
+	connection.TypeMap().RegisterType(uuidType)
 	connection.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,

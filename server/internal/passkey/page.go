@@ -39,8 +39,8 @@ type pageData struct {
 	ReturnURL template.URL
 }
 
-// RegisterRoutes serves the hosted page and the two calls of its script, behind the given middleware.
-func (h *Handler) RegisterRoutes(e *echo.Echo, middleware ...echo.MiddlewareFunc) {
+// RegisterPageRoutes serves the hosted page and the two calls of its script, behind the given middleware.
+func (h *Handler) RegisterPageRoutes(e *echo.Echo, middleware ...echo.MiddlewareFunc) {
 	e.GET("/auth/passkeys/authorize", h.showPage, middleware...)
 	e.POST("/auth/passkeys/begin", h.beginCeremony, middleware...)
 	e.POST("/auth/passkeys/finish", h.finishCeremony, middleware...)

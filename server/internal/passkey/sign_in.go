@@ -35,7 +35,7 @@ func (h *Handler) finishSignIn(ctx context.Context, token model.PasskeyToken, re
 	if err != nil {
 		return "", errInvalidCredential
 	}
-	owner, err := h.loadOwner(ctx, "id = (SELECT user_id FROM passkeys WHERE credential_id = ?)", []byte(assertion.RawID))
+	owner, err := h.loadOwner(ctx, "id = (SELECT user_id FROM passkeys WHERE credential_id = ?)", assertion.RawID)
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return "", errInvalidCredential
 	}

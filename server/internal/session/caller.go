@@ -27,7 +27,6 @@ func GetUserID(ctx context.Context) uuid.UUID {
 	return GetCaller(ctx).UserID
 }
 
-// WithCaller returns a context that carries caller.
-func WithCaller(ctx context.Context, caller Caller) context.Context {
+func withCaller(ctx context.Context, caller Caller) context.Context {
 	return context.WithValue(ctx, callerKey{}, caller)
 }

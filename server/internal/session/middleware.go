@@ -51,7 +51,7 @@ func (m *Manager) Require(access Access) echo.MiddlewareFunc {
 			if err != nil {
 				return err
 			}
-			c.SetRequest(request.WithContext(WithCaller(request.Context(), caller)))
+			c.SetRequest(request.WithContext(withCaller(request.Context(), caller)))
 			return next(c)
 		}
 	}
