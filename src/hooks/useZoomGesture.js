@@ -46,6 +46,7 @@ export default function useZoomGesture({ frame, size, isZoomed, onZoomChange, on
     .onEnd(() => scheduleOnRN(onZoomChange, scale.get() > 1));
 
   const doubleTap = Gesture.Tap()
+    .withTestId("photo-double-tap")
     .numberOfTaps(2)
     .onStart((event) => {
       const nextScale = isZoomed ? 1 : DOUBLE_TAP_SCALE;
@@ -65,6 +66,7 @@ export default function useZoomGesture({ frame, size, isZoomed, onZoomChange, on
     });
 
   const dismiss = Gesture.Pan()
+    .withTestId("photo-dismiss")
     .enabled(!isZoomed)
     .maxPointers(1)
     .activeOffsetY([-DIRECTION_THRESHOLD, DIRECTION_THRESHOLD])

@@ -14,7 +14,7 @@ export default function ZoomablePhoto({ image, label, frame, isZoomed, onZoomCha
   return (
     <GestureDetector gesture={gesture} touchAction={isZoomed ? "none" : "pan-x"}>
       <View collapsable={false} style={[styles.page, frame]}>
-        <Animated.View style={transformStyle}>
+        <Animated.View style={[styles.photo, transformStyle]}>
           <Image
             accessible
             accessibilityLabel={label}
@@ -32,4 +32,5 @@ export default function ZoomablePhoto({ image, label, frame, isZoomed, onZoomCha
 
 const styles = StyleSheet.create({
   page: { alignItems: "center", justifyContent: "center", overflow: "hidden" },
+  photo: { pointerEvents: "none" },
 });

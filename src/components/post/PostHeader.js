@@ -15,11 +15,8 @@ const AVATAR_SIZE = 40;
 export default function PostHeader({ post, showsHandle, onOpenMenu }) {
   const { t } = useTranslation("post");
   const { formatRelativeTime } = useFormat();
-  const details = [
-    showsHandle && post.author && `@${post.author.handle}`,
-    formatRelativeTime(post.created_at),
-    post.edited_at && t("card.edited"),
-  ];
+  const handle = showsHandle && post.author?.handle;
+  const time = formatRelativeTime(post.created_at);
 
   return (
     <View style={styles.header}>
@@ -29,9 +26,16 @@ export default function PostHeader({ post, showsHandle, onOpenMenu }) {
           <AppText variant="name" numberOfLines={1}>
             {post.author?.display_name ?? t("common:anonymous")}
           </AppText>
-          <AppText variant="caption" color="textMuted">
-            {details.filter(Boolean).join(" · ")}
-          </AppText>
+          <View style={styles.details}>
+            {handle ? (
+              <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.labels}>
+                @{handle}
+              </AppText>
+            ) : null}
+            <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.time}>
+              {handle ? `· ${time}` : time}
+            </AppText>
+          </View>
         </View>
       </AuthorLink>
       <CategoryBadge category={post.category} style={styles.category} />
@@ -52,6 +56,8 @@ const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
   author: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: 10, marginRight: SPACING.xs },
   labels: { flexShrink: 1 },
+  details: { flexDirection: "row", gap: SPACING.xs },
+  time: { flexShrink: 0, maxWidth: "100%" },
   category: { marginLeft: "auto" },
   menu: { marginRight: -6 },
 });

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import PartyPopper from "lucide-react-native/icons/party-popper";
+import Pencil from "lucide-react-native/icons/pencil";
 import VenetianMask from "lucide-react-native/icons/venetian-mask";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -9,7 +10,7 @@ import { SPACING } from "../../theme/tokens";
 import IconLabel from "../ui/IconLabel";
 import Touchable from "../ui/Touchable";
 
-/** The lines under a post's content: its event, and what only its author is told. */
+/** The lines under a post's content: its event, whether it was edited, and what only its author is told. */
 export default function PostLabels({ post }) {
   const { t } = useTranslation("post");
   const navigation = useNavigation();
@@ -25,6 +26,7 @@ export default function PostLabels({ post }) {
           <IconLabel icon={PartyPopper} label={post.event_title} variant="footnoteStrong" color="accent" />
         </Touchable>
       ) : null}
+      {post.edited_at ? <IconLabel icon={Pencil} label={t("card.edited")} variant="caption" /> : null}
       {post.is_own && post.is_anonymous ? (
         <IconLabel icon={VenetianMask} label={t("card.ownAnonymous")} variant="caption" color="success" />
       ) : null}

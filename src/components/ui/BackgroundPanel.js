@@ -12,14 +12,17 @@ export default function BackgroundPanel({ backgroundId, style, children, ...view
   const { gradient, isPremium } = getBackground(backgroundId);
   return (
     <View style={[styles.panel, style]} {...viewProps}>
-      {gradient ? <Gradient colors={gradient} style={styles.layer} /> : null}
-      {isPremium ? (
-        <Image
-          source={resolveMediaUrl(getArtworkPath(backgroundId))}
-          recyclingKey={backgroundId}
-          accessibilityLabel=""
-          style={styles.layer}
-        />
+      {gradient ? (
+        <Gradient colors={gradient} style={styles.layer}>
+          {isPremium ? (
+            <Image
+              source={resolveMediaUrl(getArtworkPath(backgroundId))}
+              recyclingKey={backgroundId}
+              accessibilityLabel=""
+              style={StyleSheet.absoluteFill}
+            />
+          ) : null}
+        </Gradient>
       ) : null}
       {children}
     </View>
@@ -28,5 +31,5 @@ export default function BackgroundPanel({ backgroundId, style, children, ...view
 
 const styles = StyleSheet.create({
   panel: { borderRadius: RADIUS.control, overflow: "hidden", zIndex: 0 },
-  layer: { position: "absolute", inset: 0, zIndex: -1 },
+  layer: { position: "absolute", inset: 0, zIndex: -1, pointerEvents: "none" },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import useThemedStyles from "../../hooks/useThemedStyles";
 import { RADIUS, SPACING, withAlpha } from "../../theme/tokens";
@@ -6,14 +6,19 @@ import AppText from "./AppText";
 import Button from "./Button";
 import Icon from "./Icon";
 
+// In a shorter window, the full-size state would push its button out of view.
+const MIN_FULL_SIZE_WINDOW_HEIGHT = 700;
+
 /** A `compact` state sits below other content, such as a post or a profile. */
 export default function EmptyState({ icon, title, message, action, compact = false }) {
   const styles = useThemedStyles(createStyles);
+  const { height } = useWindowDimensions();
+  const isSmall = compact || height < MIN_FULL_SIZE_WINDOW_HEIGHT;
   return (
-    <View style={[styles.container, compact && styles.compactContainer]}>
-      <View style={[styles.halo, compact && styles.compactHalo]}>
-        <View style={[styles.disc, compact && styles.compactDisc]}>
-          <Icon icon={icon} size={compact ? 24 : 34} color="accent" />
+    <View style={[styles.container, isSmall && styles.compactContainer]}>
+      <View style={[styles.halo, isSmall && styles.compactHalo]}>
+        <View style={[styles.disc, isSmall && styles.compactDisc]}>
+          <Icon icon={icon} size={isSmall ? 24 : 34} color="accent" />
         </View>
       </View>
       <AppText role="heading" variant={compact ? "name" : "title"} align="center">
@@ -39,7 +44,7 @@ const createStyles = (colors) =>
       justifyContent: "center",
       gap: SPACING.sm,
       paddingHorizontal: SPACING.lg,
-      paddingVertical: 56,
+      paddingVertical: 72,
     },
     compactContainer: { paddingVertical: SPACING.lg, gap: SPACING.xs },
     halo: {
@@ -51,6 +56,6 @@ const createStyles = (colors) =>
     compactHalo: { padding: SPACING.sm },
     disc: { padding: 25, borderRadius: RADIUS.pill, backgroundColor: withAlpha(colors.accent, 0.1) },
     compactDisc: { padding: SPACING.gutter },
-    message: { maxWidth: 300 },
+    message: { maxWidth: 320 },
     action: { marginTop: 10 },
   });

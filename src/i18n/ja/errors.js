@@ -8,7 +8,7 @@ export default {
   account_banned: "コミュニティガイドライン違反のため、このアカウントは利用停止中です。",
   moderator_required: "この操作はモデレーターのみ行えます。",
   premium_required: "この背景はプレミアム会員限定です。",
-  comments_closed: "この投稿はコメントを受け付けていません。",
+  comments_closed: "この投稿にはコメントできません。",
   follow_unavailable: "現在このユーザーはフォローできません。",
   anonymous_posting_disabled: "このアカウントでは匿名投稿を利用できません。",
   not_found: "このコンテンツは表示できません。",
@@ -20,6 +20,6 @@ export default {
   unsupported_media_type: "この形式には対応していません。JPEG・PNG・WebPの写真を選んでください。",
   daily_limit_reached: "本日の上限に達しました。明日もう一度お試しください",
   rate_limited: "操作が続いています。しばらく待ってからお試しください。",
-  internal_error: "エラーが発生しました。もう一度お試しください。",
+  internal_error: "エラーが起きました。再度お試しください。",
   service_unavailable: "ただいまご利用いただけません。しばらくしてからお試しください。",
 };

@@ -5,11 +5,11 @@ export default {
     offline: "オフラインです。保存済みの投稿を表示中",
     emptyFollowing: {
       title: "気になる人をフォローしよう",
-      message: "フォローした人の投稿がここに届きます。",
+      message: "フォロー中の人の投稿が届きます。",
       action: "新着の投稿を見る",
     },
-    emptyNew: { title: "まだ投稿がありません", message: "今宵最初の恋バナを書いてみませんか。", action: "投稿する" },
-    emptyCategory: { title: "まだ投稿がありません", message: "「{{category}}」の最初の恋バナを書いてみませんか。" },
+    emptyNew: { title: "まだ投稿がありません", message: "今宵最初の恋バナを書いてみよう。", action: "投稿する" },
+    emptyCategory: { title: "まだ投稿がありません", message: "「{{category}}」の最初の投稿をしよう。" },
   },
   card: {
     openProfile: "{{name}}さんのプロフィール",
@@ -42,7 +42,7 @@ export default {
   detail: {
     title: "投稿",
     unavailableTitle: "この投稿は表示できません",
-    unavailableMessage: "削除されたか、非表示になった可能性があります。",
+    unavailableMessage: "削除されたか、非表示になりました。",
     goBack: "前の画面に戻る",
   },
   comments: {
