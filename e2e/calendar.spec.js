@@ -97,3 +97,29 @@ test("an entry saved for January 1 in Tokyo is on January 1 in Denver", async ({
 
   await expect(page.getByRole("button", { name: "January 1, 2027, 1 entry" })).toBeVisible();
 });
+
+test("dragging the grid to the left shows the next month", async ({ openApp }) => {
+  const beforeLoad = (page) => page.clock.install({ time: "2027-02-08T12:00:00+09:00" });
+  const page = await openCalendarApp(openApp, await createMember(), { beforeLoad });
+  await page.getByRole("button", { name: "February 13, 2027" }).hover();
+
+  await page.mouse.down();
+  await page.mouse.move(40, 300, { steps: 12 });
+  await page.mouse.up();
+
+  await expect(page.getByRole("button", { name: "March 1, 2027" })).toBeInViewport();
+});
+
+test("a picked date reaches the server unchanged", async ({ openApp }) => {
+  const member = await createMember();
+  const page = await openCalendarApp(openApp, member);
+  await page.getByRole("button", { name: "Add entry" }).click();
+  await page.getByRole("textbox", { name: "Title" }).fill("Leap day");
+
+  await page.getByRole("button", { name: /^Date, / }).click();
+  await page.getByRole("dialog").getByLabel("Date").fill("2024-02-29");
+  await page.getByRole("button", { name: "Done" }).click();
+  await saveEntry(page);
+
+  expect(await waitForServerEntry(member)).toMatchObject({ date: "2024-02-29" });
+});

@@ -1,12 +1,13 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Lock from "lucide-react-native/icons/lock";
 import Plus from "lucide-react-native/icons/plus";
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useDispatch, useSelector } from "react-redux";
 import Anniversaries from "../components/calendar/Anniversaries";
+import { CARD_HEIGHT } from "../components/calendar/CountdownCard";
 import DayEntries from "../components/calendar/DayEntries";
 import MonthCard from "../components/calendar/MonthCard";
 import SyncBanner from "../components/calendar/SyncBanner";
@@ -22,6 +23,8 @@ import { syncCalendar } from "../store/calendar/calendarThunks";
 import { SPACING, withAlpha } from "../theme/tokens";
 
 const ADD_BUTTON_SIZE = 56;
+// On a shorter screen, the countdown and the grid leave no room for the day's entries.
+const MIN_HEIGHT_FOR_ENTRIES = 700;
 
 /** `route.params.date` is the selected day, so that the editor and a reminder can select one too. */
 export default function CalendarScreen({ navigation, route }) {
@@ -30,6 +33,8 @@ export default function CalendarScreen({ navigation, route }) {
   const insets = useSafeAreaInsets();
   const dispatch = useDispatch();
   const refusedEntries = useSelector(selectRefusedEntries);
+  const scrollRef = useRef(null);
+  const isShortScreen = useWindowDimensions().height < MIN_HEIGHT_FOR_ENTRIES;
   const today = useToday();
   const selectedDate = route.params?.date ?? today;
   const addButtonBottom = insets.bottom + SPACING.lg;
@@ -42,12 +47,18 @@ export default function CalendarScreen({ navigation, route }) {
   const openEntry = (entry) => navigation.navigate("CalendarEntry", { entryId: entry.id });
   const addEntry = (tag) => navigation.navigate("CalendarEntry", { date: selectedDate, tag });
 
+  function showDay(date) {
+    selectDate(date);
+    if (isShortScreen) scrollRef.current.scrollTo({ y: CARD_HEIGHT + SPACING.md });
+  }
+
   return (
     <Screen
       header={<StackHeader title={t("title")} trailing={<Badge icon={Lock} label={t("onlyYou")} color="success" />} />}
     >
       <SyncBanner />
       <ScrollView
+        ref={scrollRef}
         contentContainerStyle={[styles.content, { paddingBottom: addButtonBottom + ADD_BUTTON_SIZE + SPACING.md }]}
       >
         {refusedEntries.length > 0 ? (
@@ -58,8 +69,8 @@ export default function CalendarScreen({ navigation, route }) {
             action={{ label: t("sync.review"), onPress: () => openEntry(refusedEntries[0]) }}
           />
         ) : null}
-        <Anniversaries today={today} onSelectDate={selectDate} onAdd={() => addEntry("anniversary")} />
-        <MonthCard today={today} selectedDate={selectedDate} onSelect={selectDate} />
+        <Anniversaries today={today} onSelectDate={showDay} onAdd={() => addEntry("anniversary")} />
+        <MonthCard today={today} selectedDate={selectedDate} onSelect={selectDate} onPressDay={showDay} />
         <DayEntries date={selectedDate} onOpen={openEntry} onAdd={() => addEntry()} />
       </ScrollView>
       <IconButton

@@ -90,7 +90,7 @@ describe("the countdown", () => {
     await renderCalendar({ entries: [buildAnniversary()] });
 
     expect(screen.getByRole("button", { name: /In 6 days/ })).toHaveTextContent(
-      "In 6 daysThe day we met · 4 years1,455days",
+      "In 6 days · 4 yearsThe day we met1,455days",
     );
   });
 

@@ -58,6 +58,7 @@ export default function CountdownCard({ countdown, showsDetail = false, backgrou
   const formatDate = useCalendarFormat();
   const { entry, remainingDayCount, elapsedDayCount, yearCount } = countdown;
   const hasBegun = elapsedDayCount >= 0;
+  const remaining = t("remaining", { count: remainingDayCount });
 
   function describeDates() {
     const date = formatDate(entry.date, "fullDay");
@@ -69,8 +70,8 @@ export default function CountdownCard({ countdown, showsDetail = false, backgrou
 
   return (
     <CardFrame
-      label={t("remaining", { count: remainingDayCount })}
-      title={yearCount > 0 ? `${entry.title} · ${t("years", { count: yearCount })}` : entry.title}
+      label={yearCount > 0 ? `${remaining} · ${t("years", { count: yearCount })}` : remaining}
+      title={entry.title}
       detail={showsDetail ? describeDates() : null}
       backgroundId={backgroundId}
       onPress={onPress}

@@ -21,8 +21,8 @@ import MonthPicker from "./MonthPicker";
 
 const MIN_WIDTH_FOR_FULL_TITLE = 360;
 
-/** The month of `selectedDate`, with the controls that move the selection. */
-export default function MonthCard({ today, selectedDate, onSelect }) {
+/** The month of `selectedDate`, with the controls that move the selection. A tap on a day calls `onPressDay`. */
+export default function MonthCard({ today, selectedDate, onSelect, onPressDay }) {
   const { t } = useTranslation("calendar", { keyPrefix: "grid" });
   const formatDate = useCalendarFormat();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
@@ -37,6 +37,11 @@ export default function MonthCard({ today, selectedDate, onSelect }) {
 
   function shiftSelection(monthCount) {
     selectMonth(shiftMonth(month, monthCount));
+  }
+
+  function pressDay(date) {
+    // A press that ends on a page which has slid away would turn the page back.
+    if (getMonth(date) === month) onPressDay(date);
   }
 
   return (
@@ -74,7 +79,7 @@ export default function MonthCard({ today, selectedDate, onSelect }) {
         month={month}
         onShift={shiftSelection}
         renderMonth={(pageMonth) => (
-          <MonthGrid month={pageMonth} today={today} selectedDate={selectedDate} onSelect={onSelect} />
+          <MonthGrid month={pageMonth} today={today} selectedDate={selectedDate} onSelect={pressDay} />
         )}
       />
       <Sheet visible={isPickerVisible} title={t("chooseMonth")} onClose={() => setIsPickerVisible(false)}>

@@ -50,7 +50,7 @@ export default function MonthPager({ month, renderMonth, onShift }) {
     });
 
   return (
-    <GestureDetector gesture={swipeGesture}>
+    <GestureDetector gesture={swipeGesture} touchAction="pan-y">
       <View style={styles.viewport} onLayout={(event) => width.set(event.nativeEvent.layout.width)}>
         {pageOffsets.map((offset) => (
           <MonthPage

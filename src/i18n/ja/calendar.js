@@ -47,7 +47,7 @@ export default {
     conflictCopy: "別の端末でも編集されたため、両方を残しました。",
   },
   sync: {
-    offline: "オフラインです。変更はあとで同期します。",
+    offline: "オフラインです。あとで同期します。",
     failed: "カレンダーを同期できませんでした。",
     waiting: "オンラインになったら同期",
     sending: "同期中",

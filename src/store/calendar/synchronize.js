@@ -107,6 +107,7 @@ async function recordRefusal(replica, refusedEntry, { code, field }) {
 
   // The server erases an upload with the version that held it. The text is sent regardless,
   // with a new upload if the file is on this device.
-  const update = field === "photo_url" ? { photo_url: null } : { refusal_code: code };
+  // A refused deletion shows its entry again, with the reason.
+  const update = field === "photo_url" ? { photo_url: null } : { refusal_code: code, is_deleted: undefined };
   await replica.writeEntries([{ ...current, ...update }]);
 }

@@ -233,6 +233,15 @@ describe("refusals", () => {
     expect(listNotes(server)).toEqual(["accepted"]);
   });
 
+  test("a refused deletion shows the entry again", async () => {
+    const { phone, id } = await createSyncedDevices();
+    await phone.delete(phone.getEntry(id));
+
+    await phone.sync({ deleteEntry: refuseWrite });
+
+    expect(phone.listEntries()).toMatchObject([{ id, refusal_code: "invalid_request" }]);
+  });
+
   test("saving a refused entry again sends it", async () => {
     const phone = createCalendarDevice(createFakeCalendarServer());
     const id = await phone.create();
