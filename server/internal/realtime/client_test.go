@@ -34,9 +34,13 @@ func servePeer(t *testing.T) (*client, *websocket.Conn) {
 	var serving sync.WaitGroup
 	serving.Go(func() {
 		request, err := http.ReadRequest(bufio.NewReader(serverEnd))
-		assert.NoError(t, err)
+		if !assert.NoError(t, err) {
+			return
+		}
 		connection, err := new(websocket.Upgrader).Upgrade(pipeResponse{connection: serverEnd}, request, nil)
-		assert.NoError(t, err)
+		if !assert.NoError(t, err) {
+			return
+		}
 		served.serve(connection, func(*client, []uuid.UUID) {})
 	})
 
