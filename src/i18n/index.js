@@ -9,7 +9,7 @@ import ja from "./ja";
 const DEFAULT_LANGUAGE = "en";
 const RESOURCES = { en, ja };
 
-export const LANGUAGES = Object.keys(RESOURCES);
+const LANGUAGES = Object.keys(RESOURCES);
 
 /** Returns the language for `preference`: "system" selects the device's first supported language. */
 export function resolveLanguage(preference) {

@@ -3,7 +3,9 @@ import MoonStar from "lucide-react-native/icons/moon-star";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { useDispatch } from "react-redux";
 
+import { baseApi } from "../api/baseApi";
 import { FEED_QUERY_OPTIONS, useListFollowingFeedInfiniteQuery, useListNewFeedInfiniteQuery } from "../api/feeds";
 import OutboxList from "../components/compose/OutboxList";
 import ActiveEventBanner from "../components/event/ActiveEventBanner";
@@ -18,6 +20,7 @@ const FEEDS = ["following", "new"];
 
 export default function HomeScreen({ navigation }) {
   const { t } = useTranslation("post");
+  const dispatch = useDispatch();
   const [feed, setFeed] = useState("following");
   const isFollowing = feed === "following";
   // Both feeds stay subscribed, so that switching is instant and both can be read offline.
@@ -52,6 +55,7 @@ export default function HomeScreen({ navigation }) {
         listKey={feed}
         query={query}
         empty={empty}
+        onRefresh={() => dispatch(baseApi.util.invalidateTags(["Events"]))}
         toolbar={
           <SegmentedControl
             options={FEEDS.map((value) => ({ value, label: t(`feeds.${value}`) }))}

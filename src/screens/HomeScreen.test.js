@@ -59,6 +59,15 @@ test("pulling down loads newer stories", async () => {
   expect(await screen.findByText("A newer story")).toBeOnTheScreen();
 });
 
+test("pulling down reloads the event banner", async () => {
+  const { api } = await renderApp();
+  await screen.findByText(EMPTY_TITLE);
+
+  await pullToRefresh();
+
+  await waitFor(() => expect(api.getRequests("GET /events")).toHaveLength(2));
+});
+
 test("a failed refresh keeps the stories under a banner", async () => {
   const { api } = await renderApp({ routes: { [FOLLOWING]: buildFeed("A story") } });
   await screen.findByText("A story");

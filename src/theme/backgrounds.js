@@ -1,7 +1,5 @@
 import { ON_DARK_ARTWORK, ON_LIGHT_ARTWORK } from "./tokens";
 
-export const PLAIN_BACKGROUND_ID = "plain";
-
 /** A premium background's gradient is its artwork's base, so text is readable before the image loads. */
 export const BACKGROUNDS = {
   plain: { gradient: null, textColor: "text", isPremium: false },
@@ -19,7 +17,7 @@ export const BACKGROUNDS = {
 
 /** An id that this version of the app does not know renders as the plain background. */
 export function getBackground(backgroundId) {
-  return BACKGROUNDS[backgroundId] ?? BACKGROUNDS[PLAIN_BACKGROUND_ID];
+  return BACKGROUNDS[backgroundId] ?? BACKGROUNDS.plain;
 }
 
 /** Returns the media path of a premium background's artwork. */
