@@ -30,8 +30,8 @@ export default function PurchaseControl({ storefront }) {
 const styles = StyleSheet.create({
   control: {
     position: "absolute",
-    top: (initialWindowMetrics?.insets.top ?? 0) + 14,
-    right: 16,
+    top: (initialWindowMetrics?.insets.top ?? 0) + 64,
+    right: 8,
     paddingHorizontal: 12,
     paddingVertical: 7,
     borderRadius: 16,

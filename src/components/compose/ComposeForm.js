@@ -47,7 +47,7 @@ export default function ComposeForm({
 
   function submitForm() {
     Keyboard.dismiss();
-    return form.handleSubmit(submitDraft, () => scrollRef.current?.scrollTo({ y: 0 }))();
+    return form.handleSubmit(submitDraft, () => scrollRef.current?.scrollTo({ y: 0, animated: false }))();
   }
 
   async function addPhotos() {

@@ -12,11 +12,11 @@ import BackgroundShowcase from "./BackgroundShowcase";
 const BENEFITS = ["backgrounds", "permanence"];
 
 /** The previews, headline and benefits that every state of the Premium screen starts with. */
-export default function PremiumLayout({ headline, footer, children }) {
+export default function PremiumLayout({ headline, headerAction, footer, children }) {
   const { t } = useTranslation("premium");
 
   return (
-    <Screen scroll header={<StackHeader leading="close" title={t("title")} />} footer={footer}>
+    <Screen scroll header={<StackHeader leading="close" title={t("title")} trailing={headerAction} />} footer={footer}>
       <BackgroundShowcase />
       <AppText role="heading" variant="display" align="center">
         {headline}

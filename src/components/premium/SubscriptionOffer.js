@@ -24,6 +24,7 @@ export default function SubscriptionOffer() {
   const [outcome, setOutcome] = useState(null);
   const product = products?.find(({ id }) => id === chosenId) ?? products?.[0];
   const selectedId = product?.id;
+  const isStoreUnavailable = products?.length === 0;
   const isDisabled = !product || runningAction !== null;
 
   async function runAction(action, startRequest) {
@@ -34,6 +35,17 @@ export default function SubscriptionOffer() {
     if (result.status === "active") playSuccessHaptic();
     else setOutcome(result);
   }
+
+  const restoreButton = (
+    <Button
+      variant="secondary"
+      size="small"
+      label={t("restore")}
+      loading={runningAction === "restore"}
+      disabled={isDisabled}
+      onPress={() => runAction("restore", billing.restore)}
+    />
+  );
 
   const footer = (
     <>
@@ -46,19 +58,15 @@ export default function SubscriptionOffer() {
         disabled={isDisabled}
         onPress={() => runAction("purchase", () => billing.purchase(selectedId))}
       />
-      <Button
-        variant="ghost"
-        size="small"
-        label={t("restore")}
-        loading={runningAction === "restore"}
-        disabled={isDisabled}
-        onPress={() => runAction("restore", billing.restore)}
-      />
     </>
   );
 
   return (
-    <PremiumLayout headline={t("headline")} footer={products?.length === 0 ? null : footer}>
+    <PremiumLayout
+      headline={t("headline")}
+      headerAction={isStoreUnavailable ? null : restoreButton}
+      footer={isStoreUnavailable ? null : footer}
+    >
       <TermList
         products={products}
         selectedId={selectedId}

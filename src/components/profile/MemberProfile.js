@@ -17,13 +17,19 @@ import UnmuteButton from "./UnmuteButton";
 /** The profile of another member. */
 export default function MemberProfile({ userId, leading }) {
   const { t } = useTranslation("profile");
-  const { data: user, error, refetch } = useGetUserQuery({ id: userId }, { refetchOnMountOrArgChange: true });
+  const {
+    data: user,
+    error,
+    isFetching,
+    refetch,
+  } = useGetUserQuery({ id: userId }, { refetchOnMountOrArgChange: true });
   const name = user?.display_name;
+  const isUnavailable = error?.code === "not_found";
 
-  if (error?.code === "not_found" || (error && !user)) {
+  if (error && !isFetching && (isUnavailable || !user)) {
     return (
       <Screen scroll header={<StackHeader title={t("title")} />}>
-        {error.code === "not_found" ? (
+        {isUnavailable ? (
           <EmptyState icon={UserX} title={t("notFound.title")} message={t("notFound.message")} />
         ) : (
           <ErrorState error={error} onRetry={refetch} />

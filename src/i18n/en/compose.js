@@ -1,7 +1,7 @@
 export default {
   newTitle: "New story",
   editTitle: "Edit story",
-  queuedTitle: "Unposted story",
+  queuedTitle: "Not posted",
   post: "Post",
   bodyLabel: "Your story",
   bodyPlaceholder: "What's on your heart tonight?",

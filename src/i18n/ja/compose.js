@@ -2,7 +2,7 @@ export default {
   newTitle: "新しい投稿",
   editTitle: "投稿を編集",
   queuedTitle: "未送信の投稿",
-  post: "投稿する",
+  post: "投稿",
   bodyLabel: "本文",
   bodyPlaceholder: "今宵はどんな恋の話？",
   categoryRequired: "カテゴリを選んでください。",

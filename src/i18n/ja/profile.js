@@ -19,8 +19,8 @@ export default {
     message: "{{name}}さんが投稿すると、ここに表示されます。",
   },
   notFound: {
-    title: "このプロフィールは表示できません",
-    message: "アカウントが削除された可能性があります。",
+    title: "表示できないプロフィールです",
+    message: "退会した可能性があります。",
   },
   edit: {
     changePhoto: "写真を変更",
@@ -32,7 +32,7 @@ export default {
     bioPlaceholder: "あなたのことをひとこと",
     interests: "読みたいカテゴリ",
     interestsHint: "ほかの人には表示されません。選んだカテゴリが先頭に並びます。",
-    showHandle: "シェア画像にIDを表示",
+    showHandle: "画像にIDを表示",
     showHandleHint: "投稿が画像でシェアされるとき、@{{handle}} が表示されます。匿名の投稿には表示されません。",
   },
   mute: {
@@ -47,8 +47,8 @@ export default {
     mutedTitle: "{{name}}さんをミュート中です",
     mutedMessage: "ミュートを解除すると投稿が表示されます。",
     listTitle: "ミュートリスト",
-    listHint: "ミュートやその解除は、相手に通知されません。",
-    emptyTitle: "ミュート中のユーザーはいません",
+    listHint: "ミュートは相手に通知されません。",
+    emptyTitle: "ミュート中の人はいません",
     emptyMessage: "プロフィールや投稿のメニューからミュートすると、ここに表示されます。",
   },
 };
