@@ -12,8 +12,9 @@ const MISSING_PHOTO_ERROR = { status: 0, code: "photo_missing", message: "The ph
 const OVERSIZED_PHOTO_ERROR = { status: 413, code: "payload_too_large", message: "The photo exceeds the size limit." };
 
 /** A large photo on a slow connection may take minutes, so the timeout restarts with each progress event. */
-async function sendPhoto({ apiUrl, photoFiles }, token, { path, purpose, onProgress }) {
+async function sendPhoto({ apiUrl, photoFiles }, token, { path, purpose, onProgress }, signal) {
   const controller = new AbortController();
+  signal.addEventListener("abort", () => controller.abort());
   const startTimeout = () => setTimeout(() => controller.abort(), STALL_TIMEOUT_MS);
   let timeoutId = startTimeout();
   try {
@@ -47,10 +48,10 @@ export const mediaApi = baseApi.injectEndpoints({
      * `uploadMedia`, because `fetch` reports no upload progress.
      */
     uploadPhoto: build.mutation({
-      async queryFn(upload, { dispatch, extra: { services }, getState }) {
+      async queryFn(upload, { dispatch, extra: { services }, getState, signal }) {
         if (!(await services.photoFiles.exists(upload.path))) return { error: MISSING_PHOTO_ERROR };
-        const result = await sendPhoto(services, selectToken(getState()), upload);
-        dispatch(reportOutcome(result.error));
+        const result = await sendPhoto(services, selectToken(getState()), upload, signal);
+        if (!signal.aborted) dispatch(reportOutcome(result.error));
         return result;
       },
     }),

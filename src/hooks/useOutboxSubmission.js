@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { StackActions, useNavigation, useRoute } from "@react-navigation/native";
 import Clock from "lucide-react-native/icons/clock";
 import { useTranslation } from "react-i18next";
 import { useDispatch, useStore } from "react-redux";
@@ -19,23 +19,30 @@ export default function useOutboxSubmission() {
   const dispatch = useDispatch();
   const store = useStore();
   const navigation = useNavigation();
+  const route = useRoute();
   const showToast = useToast();
   const showPostedToast = usePostedToast();
 
+  // With a target, this removes Compose itself, also from under a screen that a notification has opened meanwhile.
+  function closeCompose() {
+    const stack = navigation.getState();
+    const isOpen = stack.routes.some(({ key }) => key === route.key);
+    if (isOpen) navigation.dispatch({ ...StackActions.pop(), target: stack.key });
+  }
+
   return async (id) => {
     const { post, refusal } = await dispatch(deliverItem(id));
-    const isComposeOpen = navigation.isFocused();
-
-    if (post) {
-      playSuccessHaptic();
-      if (isComposeOpen) navigation.replace("PostDetail", { postId: post.id });
-      else showPostedToast(post);
-    } else if (refusal) {
-      if (isComposeOpen) return refusal;
-      showToast({ message: getRefusalMessage(refusal) });
-    } else {
-      showToast({ icon: Clock, message: t(selectIsOnline(store.getState()) ? "outbox.waiting" : "outbox.offline") });
-      if (isComposeOpen) navigation.goBack();
+    const isFocused = navigation.isFocused();
+    if (post) playSuccessHaptic();
+    if (isFocused && refusal) return refusal;
+    if (isFocused && post) {
+      navigation.replace("PostDetail", { postId: post.id });
+      return;
     }
+
+    closeCompose();
+    if (post) showPostedToast(post);
+    else if (refusal) showToast({ message: getRefusalMessage(refusal) });
+    else showToast({ icon: Clock, message: t(selectIsOnline(store.getState()) ? "outbox.waiting" : "outbox.offline") });
   };
 }

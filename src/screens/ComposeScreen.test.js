@@ -1,8 +1,9 @@
-import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { addPhoto, findPostDetail, getBodyInput, pressButton, renderCompose, writeStory } from "../../test/compose";
-import { refuse } from "../../test/fakeApi";
+import { neverRespond, refuse } from "../../test/fakeApi";
 import { navigate } from "../../test/renderApp";
+import { navigationRef } from "../navigation/navigationRef";
 
 const BODY = "He remembered my coffee order.";
 
@@ -50,6 +51,28 @@ describe("posting", () => {
 
     await findPostDetail();
     expect(server.getPosts()).toHaveLength(1);
+  });
+
+  test.each([
+    ["covered", async () => {}],
+    ["closed", () => pressButton("Close")],
+  ])("that finishes after Compose was %s leaves the current screen open", async (_state, leaveCompose) => {
+    const { api, server } = await renderCompose();
+    let finishRequest;
+    api.on(
+      "POST /posts",
+      (request) => new Promise((resolve) => (finishRequest = () => resolve(server.routes["POST /posts"](request)))),
+    );
+    await writeStory(BODY);
+    await pressButton("Post");
+    await waitFor(() => expect(finishRequest).toBeDefined());
+    await leaveCompose();
+    await navigate("MuteList");
+
+    await act(async () => finishRequest());
+
+    await screen.findByText("Your story is posted");
+    expect(navigationRef.getRootState().routes.map((route) => route.name)).toEqual(["Tabs", "MuteList"]);
   });
 
   test("needs a category", async () => {
@@ -120,6 +143,19 @@ describe("the draft", () => {
     expect(screen.getByText("1 of 4 photos")).toBeOnTheScreen();
   });
 
+  test("follows the changes of a second Compose that was opened above", async () => {
+    await renderCompose();
+    await writeStory("First line");
+    await navigate("MuteList");
+    await navigate("Compose");
+    fireEvent.changeText(getBodyInput(), BODY);
+
+    await pressButton("Close");
+    await pressButton("Back");
+
+    expect(getBodyInput()).toHaveDisplayValue(BODY);
+  });
+
   test("keeps its category when another screen suggests one", async () => {
     await renderCompose({
       route: ["Compose", { category: "advice" }],
@@ -155,16 +191,13 @@ describe("photos", () => {
   });
 
   test("show their upload progress", async () => {
-    const { api } = await renderCompose();
-    let finishUpload;
-    api.on("POST /media", () => new Promise((resolve) => (finishUpload = resolve)));
+    await renderCompose({ routes: { "POST /media": neverRespond } });
     await writeStory(BODY);
     await addPhoto();
 
     await pressButton("Post");
 
     expect(await screen.findByRole("progressbar", { name: "Uploading photo 1", value: { now: 50 } })).toBeOnTheScreen();
-    await act(async () => finishUpload(refuse(413, "payload_too_large")));
   });
 
   test("without permission link to the system settings", async () => {

@@ -8,14 +8,14 @@ const JPEG_QUALITY = 0.85;
 async function convertToJpeg(uri) {
   const context = ImageManipulator.manipulate(uri);
   // The decoded size has the orientation applied, which the picker's reported size may not.
-  const { width, height } = await context.renderAsync();
+  const original = await context.renderAsync();
+  const { width, height } = original;
   if (Math.max(width, height) > MAX_EDGE_PIXELS) {
     context.resize(width >= height ? { width: MAX_EDGE_PIXELS } : { height: MAX_EDGE_PIXELS });
   }
   const image = await context.renderAsync();
   const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-  context.release();
-  image.release();
+  [context, original, image].forEach((nativeObject) => nativeObject.release());
   return result.uri;
 }
 

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 
-import { dropConnection, refuse } from "../../test/fakeApi";
+import { dropConnection, neverRespond, refuse } from "../../test/fakeApi";
 import { createFakePostServer } from "../../test/fakes/postServer";
 import { openTestStore } from "../../test/openTestStore";
 import { EMPTY_DRAFT } from "../utils/postDraft";
@@ -126,15 +126,17 @@ describe("the photos of a queued story", () => {
   test("are restored when the app is killed during an upload", async () => {
     const { api, server, services, store, restart } = await openDevice();
     queueDraft(store, { photos: await savePhotos(services, 2) });
-    let restartedDevice;
-    api.on("POST /media", async () => {
-      restartedDevice = await restart();
-      dropConnection();
+    const uploadStarted = new Promise((resolve) => {
+      api.on("POST /media", () => {
+        resolve();
+        return neverRespond();
+      });
     });
-    await store.dispatch(deliverOutbox());
+    store.dispatch(deliverOutbox());
+    await uploadStarted;
     api.on("POST /media", server.routes["POST /media"]);
 
-    await restartedDevice.store.dispatch(deliverOutbox());
+    await (await restart()).store.dispatch(deliverOutbox());
 
     expect(server.getPosts()).toMatchObject([
       { body: DRAFT.body, image_urls: [expect.any(String), expect.any(String)] },
@@ -247,7 +249,9 @@ test("any sequence of edits, restarts and lost responses ends in one post with t
 
   await fc.assert(
     fc.asyncProperty(steps, async (stepList) => {
-      let { server, store, restart } = await openDevice();
+      const device = await openDevice();
+      const { server } = device;
+      let { store, restart } = device;
       const id = queueDraft(store);
       for (const step of stepList) {
         if (step === "restart") {

@@ -19,9 +19,12 @@ export function createFakePhotoFiles({ fetch }) {
       [...paths].filter((path) => path.startsWith(`${accountId}/`)).forEach((path) => paths.delete(path));
     },
 
-    async upload(path, { url, headers, parameters, onProgress }) {
+    async upload(path, { url, headers, parameters, signal, onProgress }) {
       onProgress(0.5);
-      const response = await fetch(url, { method: "POST", headers, body: JSON.stringify({ path, ...parameters }) });
+      const response = await Promise.race([
+        fetch(url, { method: "POST", headers, body: JSON.stringify({ path, ...parameters }) }),
+        new Promise((_resolve, reject) => signal.addEventListener("abort", reject)),
+      ]);
       return { status: response.status, body: await response.text() };
     },
   };

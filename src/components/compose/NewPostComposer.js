@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector, useStore } from "react-redux";
 
@@ -52,6 +52,21 @@ export default function NewPostComposer({ category, eventId }) {
     onChange: (draft) => dispatch(draftChanged(draft)),
     onSubmit: postDraft,
   });
+
+  // Another Compose can open above this one and change the draft, which this form must not overwrite afterwards.
+  const { form, isSubmitting } = composer;
+  useEffect(() => {
+    if (isSubmitting) return;
+    let draftAtBlur = selectDraft(store.getState());
+    const removeListeners = [
+      navigation.addListener("blur", () => (draftAtBlur = selectDraft(store.getState()))),
+      navigation.addListener("focus", () => {
+        const draft = selectDraft(store.getState());
+        if (draft !== draftAtBlur) form.reset(draft);
+      }),
+    ];
+    return () => removeListeners.forEach((removeListener) => removeListener());
+  }, [form, isSubmitting, navigation, store]);
 
   return (
     <ComposeForm
