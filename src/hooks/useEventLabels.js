@@ -9,9 +9,9 @@ export default function useEventLabels() {
   const { formatDate } = useFormat();
 
   function formatPeriod(event) {
-    return t("period", {
-      start: formatDate(event.starts_at, t("common:time.monthDayPattern")),
-      end: formatDate(event.ends_at, t("common:time.fullDatePattern")),
+    return t("period.range", {
+      start: formatDate(event.starts_at, t("period.startPattern")),
+      end: formatDate(event.ends_at, t("period.endPattern")),
     });
   }
 

@@ -2,7 +2,7 @@ export default {
   title: "Events",
   eventTitle: "Event",
   bannerLabel: "Event · {{status}}",
-  period: "{{start}} – {{end}}",
+  period: { range: "{{start}} – {{end}}", startPattern: "MMM d", endPattern: "MMM d, y" },
   sections: { upcoming: "Upcoming", active: "Happening now", past: "Past events" },
   status: {
     upcoming: "Upcoming",

@@ -51,7 +51,7 @@ export default {
     },
     ban_anonymous: {
       title: "Ban this anonymous author?",
-      message: "This is hidden, and its author can no longer post without a name. Nobody learns who they are.",
+      message: "This will be hidden, and its author can no longer post without a name. Nobody learns who they are.",
     },
     restore: { title: "Restore this?", message: "Members will see it again." },
     unban: { title: "Lift the ban on @{{handle}}?", message: "They can sign in again, and their stories return." },

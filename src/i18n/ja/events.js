@@ -2,7 +2,7 @@ export default {
   title: "イベント",
   eventTitle: "イベント",
   bannerLabel: "イベント・{{status}}",
-  period: "{{start}}〜{{end}}",
+  period: { range: "{{start}}〜{{end}}", startPattern: "y年M月d日", endPattern: "M月d日" },
   sections: { upcoming: "開催予定", active: "開催中", past: "過去のイベント" },
   status: {
     upcoming: "開催予定",
