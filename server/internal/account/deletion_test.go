@@ -165,7 +165,7 @@ func TestPurgeDoesNotDeadlockWithLikes(t *testing.T) {
 	}
 
 	purgeError := make(chan error, 1)
-	go func() { purgeError <- server.App.Jobs.Run(t.Context(), account.PurgeJob, nil) }()
+	go func() { purgeError <- server.App.Jobs.Run(t.Context(), account.PurgeJob) }()
 	responses := apptest.SendConcurrently(postCount*memberCount, func(index int) *apptest.Response {
 		return likers[index/postCount].Put("/posts/"+postIDs[index%postCount].String()+"/like", nil)
 	})

@@ -49,6 +49,6 @@ func (h *Handler) DeleteMe(ctx context.Context, _ api.DeleteMeRequestObject) (ap
 		return nil, fmt.Errorf("delete account: %w", err)
 	}
 	h.Disconnector.DisconnectUser(userID)
-	h.Jobs.Enqueue(PurgeJob, nil)
+	h.Jobs.Enqueue(PurgeJob)
 	return api.DeleteMe204Response{}, nil
 }

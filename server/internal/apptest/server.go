@@ -5,7 +5,6 @@ import (
 	"cmp"
 	"context"
 	"crypto/rand"
-	"encoding/json"
 	"fmt"
 	"io"
 	"net"
@@ -84,15 +83,7 @@ func (s *Server) NewInstance(options ...Option) *Server {
 // RunJob runs a scheduled job once and requires it to succeed.
 func (s *Server) RunJob(name string) {
 	s.t.Helper()
-	s.RunJobWithPayload(name, nil)
-}
-
-// RunJobWithPayload runs a job once and requires it to succeed.
-func (s *Server) RunJobWithPayload(name string, payload any) {
-	s.t.Helper()
-	data, err := json.Marshal(payload)
-	require.NoError(s.t, err)
-	require.NoError(s.t, s.App.Jobs.Run(s.t.Context(), name, data))
+	require.NoError(s.t, s.App.Jobs.Run(s.t.Context(), name))
 }
 
 // Exec runs a statement that arranges a state which the API cannot reach, such as an old timestamp.

@@ -108,7 +108,7 @@ func failRecheck(t *testing.T, f fixture, status int) {
 	t.Helper()
 	f.store.FailWith(status)
 	f.advanceSchedule(checkInterval)
-	require.Error(t, f.App.Jobs.Run(t.Context(), billing.GetRecheckJob(f.platform), nil))
+	require.Error(t, f.App.Jobs.Run(t.Context(), billing.GetRecheckJob(f.platform)))
 	f.store.FailWith(0)
 }
 

@@ -46,7 +46,7 @@ func TestConcurrentJobsNotifyEveryMemberOfAnInsertedRowOnce(t *testing.T) {
 
 	var runs sync.WaitGroup
 	for range 3 {
-		runs.Go(func() { assert.NoError(t, server.App.Jobs.Run(t.Context(), event.NoticeJob, nil)) })
+		runs.Go(func() { assert.NoError(t, server.App.Jobs.Run(t.Context(), event.NoticeJob)) })
 	}
 	runs.Wait()
 

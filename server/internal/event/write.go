@@ -52,7 +52,7 @@ func (h *Handler) CreateEvent(ctx context.Context, request api.CreateEventReques
 	if err != nil {
 		return nil, err
 	}
-	h.Jobs.Enqueue(NoticeJob, nil)
+	h.Jobs.Enqueue(NoticeJob)
 	return api.CreateEvent201JSONResponse(toAPI(event, time.Now())), nil
 }
 
@@ -77,7 +77,7 @@ func (h *Handler) UpdateEvent(ctx context.Context, request api.UpdateEventReques
 	if err != nil {
 		return nil, err
 	}
-	h.Jobs.Enqueue(NoticeJob, nil)
+	h.Jobs.Enqueue(NoticeJob)
 	return api.UpdateEvent200JSONResponse(toAPI(event, time.Now())), nil
 }
 

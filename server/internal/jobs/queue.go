@@ -1,9 +1,9 @@
-// Package jobs runs deferred and periodic work on asynq. Delivery is at least once, so every job is idempotent.
+// Package jobs runs periodic and deferred work on asynq. A job has no payload: it finds its work in PostgreSQL, so
+// Redis holds nothing that could be lost. Delivery is at least once, so every job is idempotent.
 package jobs
 
 import (
 	"context"
-	"encoding/json"
 	"fmt"
 	"log/slog"
 	"time"
@@ -17,14 +17,18 @@ const (
 	maxRetries = 5
 )
 
-// Queue holds the registered jobs. Register all of them before calling Forward or Work.
+type job struct {
+	interval time.Duration
+	run      func(context.Context) error
+}
+
+// Queue holds the jobs. Schedule all of them before calling Forward or Work.
 type Queue struct {
 	name      string
 	client    *asynq.Client
 	logger    *slog.Logger
-	handlers  map[string]func(ctx context.Context, payload []byte) error
-	intervals map[string]time.Duration
-	buffer    chan *asynq.Task
+	jobByName map[string]job
+	buffer    chan string
 }
 
 // NewQueue returns a Queue that enqueues through client onto the asynq queue with the given name.
@@ -33,51 +37,32 @@ func NewQueue(client *redis.Client, name string, logger *slog.Logger) *Queue {
 		name:      name,
 		client:    asynq.NewClientFromRedisClient(client),
 		logger:    logger,
-		handlers:  map[string]func(context.Context, []byte) error{},
-		intervals: map[string]time.Duration{},
-		buffer:    make(chan *asynq.Task, bufferSize),
+		jobByName: map[string]job{},
+		buffer:    make(chan string, bufferSize),
 	}
 }
 
-// Handle registers a job that takes a JSON payload. asynq retries it when run returns an error.
-func Handle[Payload any](q *Queue, name string, run func(context.Context, Payload) error) {
-	q.handlers[name] = func(ctx context.Context, data []byte) error {
-		var payload Payload
-		if err := json.Unmarshal(data, &payload); err != nil {
-			return fmt.Errorf("decode the payload of job %s: %w", name, err)
-		}
-		return run(ctx, payload)
-	}
-}
-
-// Schedule registers a job that runs once per interval across all instances. Enqueue with a nil payload runs it early.
+// Schedule registers a job that runs once per interval across all instances.
 func (q *Queue) Schedule(name string, interval time.Duration, run func(context.Context) error) {
-	q.handlers[name] = func(ctx context.Context, _ []byte) error { return run(ctx) }
-	q.intervals[name] = interval
+	q.jobByName[name] = job{interval: interval, run: run}
 }
 
-// Enqueue requests a run without waiting for Redis. Call it after the commit. The request is lost while Redis is down,
-// so a scheduled job must find the same work in PostgreSQL. A payload holds ids, never a member's text.
-func (q *Queue) Enqueue(name string, payload any, options ...asynq.Option) {
-	data, err := json.Marshal(payload)
-	if err != nil {
-		q.logger.Error("job payload is not JSON", "job", name, "error", err)
-		return
-	}
-	defaults := []asynq.Option{asynq.Queue(q.name), asynq.MaxRetry(maxRetries)}
+// Enqueue requests an early run without waiting for Redis. Call it after the commit. While Redis is down the request is
+// lost, and the next scheduled run does the work.
+func (q *Queue) Enqueue(name string) {
 	select {
-	case q.buffer <- asynq.NewTask(name, data, append(defaults, options...)...):
+	case q.buffer <- name:
 	default:
 		q.logger.Warn("job dropped because the buffer is full", "job", name)
 	}
 }
 
-// Forward moves the tasks of Enqueue to Redis until ctx ends.
+// Forward moves the requests of Enqueue to Redis until ctx ends.
 func (q *Queue) Forward(ctx context.Context) {
 	for {
 		select {
-		case task := <-q.buffer:
-			q.submit(ctx, task)
+		case name := <-q.buffer:
+			q.submit(ctx, name, asynq.MaxRetry(maxRetries))
 		case <-ctx.Done():
 			return
 		}
@@ -85,10 +70,10 @@ func (q *Queue) Forward(ctx context.Context) {
 }
 
 // Run runs a job in the calling goroutine.
-func (q *Queue) Run(ctx context.Context, name string, payload []byte) error {
-	handler, ok := q.handlers[name]
+func (q *Queue) Run(ctx context.Context, name string) error {
+	job, ok := q.jobByName[name]
 	if !ok {
 		return fmt.Errorf("job %s is not registered", name)
 	}
-	return handler(ctx, payload)
+	return job.run(ctx)
 }

@@ -37,33 +37,35 @@ func startQueue(t *testing.T, queue *jobs.Queue) {
 	t.Cleanup(loops.Wait)
 }
 
-func waitForCount[T any](t *testing.T, channel chan T, expected int) {
+func waitForCount(t *testing.T, channel chan struct{}, expected int) {
 	t.Helper()
 	require.Eventually(t, func() bool { return len(channel) >= expected }, timeout, pollInterval)
 }
 
-func TestWorkerRunsAnEnqueuedJobWithItsPayload(t *testing.T) {
-	queue := newQueue(t, apptest.NewRedisNamespace(t))
-	payloads := make(chan int, 1)
-	jobs.Handle(queue, "record", func(_ context.Context, payload int) error {
-		payloads <- payload
+// scheduleRecorder schedules the job "tick", which reports each run on runs.
+func scheduleRecorder(queue *jobs.Queue, interval time.Duration, runs chan struct{}) {
+	queue.Schedule("tick", interval, func(context.Context) error {
+		runs <- struct{}{}
 		return nil
 	})
+}
+
+func TestEnqueueRunsAJobBeforeItsNextInterval(t *testing.T) {
+	queue := newQueue(t, apptest.NewRedisNamespace(t))
+	runs := make(chan struct{}, 2)
+	scheduleRecorder(queue, century, runs)
 	startQueue(t, queue)
+	waitForCount(t, runs, 1)
 
-	queue.Enqueue("record", 42)
+	queue.Enqueue("tick")
 
-	waitForCount(t, payloads, 1)
-	assert.Equal(t, 42, <-payloads)
+	waitForCount(t, runs, 2)
 }
 
 func TestScheduledJobRepeats(t *testing.T) {
 	queue := newQueue(t, apptest.NewRedisNamespace(t))
 	runs := make(chan struct{}, 1000)
-	queue.Schedule("tick", 100*time.Millisecond, func(context.Context) error {
-		runs <- struct{}{}
-		return nil
-	})
+	scheduleRecorder(queue, 100*time.Millisecond, runs)
 
 	startQueue(t, queue)
 
@@ -76,10 +78,7 @@ func TestScheduledJobRunsOncePerIntervalAcrossInstances(t *testing.T) {
 	runs := make(chan struct{}, 10)
 	for range 3 {
 		queue := newQueue(t, name)
-		queue.Schedule("tick", century, func(context.Context) error {
-			runs <- struct{}{}
-			return nil
-		})
+		scheduleRecorder(queue, century, runs)
 		startQueue(t, queue)
 	}
 
@@ -112,7 +111,7 @@ func TestEnqueueDropsJobsInsteadOfBlocking(t *testing.T) {
 	queue := jobs.NewQueue(apptest.NewRedisClient(t), "unused", slog.New(slog.NewTextHandler(logs, nil)))
 
 	for range 2000 {
-		queue.Enqueue("record", nil)
+		queue.Enqueue("tick")
 	}
 
 	assert.Contains(t, logs.String(), "job dropped")

@@ -38,8 +38,8 @@ func (q *Queue) Work(ctx context.Context, client *redis.Client) error {
 	defer server.Shutdown()
 
 	var schedulers sync.WaitGroup
-	for name, interval := range q.intervals {
-		schedulers.Go(func() { q.submitPeriodically(ctx, name, interval) })
+	for name, job := range q.jobByName {
+		schedulers.Go(func() { q.submitPeriodically(ctx, name, job.interval) })
 	}
 	<-ctx.Done()
 	schedulers.Wait()
@@ -47,7 +47,7 @@ func (q *Queue) Work(ctx context.Context, client *redis.Client) error {
 }
 
 func (q *Queue) process(ctx context.Context, task *asynq.Task) error {
-	err := q.Run(ctx, task.Type(), task.Payload())
+	err := q.Run(ctx, task.Type())
 	if err == nil {
 		return nil
 	}
@@ -62,8 +62,7 @@ func (q *Queue) submitPeriodically(ctx context.Context, name string, interval ti
 	defer ticker.Stop()
 	for {
 		taskID := fmt.Sprintf("%s:%d", name, time.Now().Truncate(interval).UnixMilli())
-		q.submit(ctx, asynq.NewTask(name, nil,
-			asynq.Queue(q.name), asynq.TaskID(taskID), asynq.Retention(2*interval), asynq.MaxRetry(0)))
+		q.submit(ctx, name, asynq.TaskID(taskID), asynq.Retention(2*interval), asynq.MaxRetry(0))
 		select {
 		case <-ticker.C:
 		case <-ctx.Done():
@@ -72,11 +71,10 @@ func (q *Queue) submitPeriodically(ctx context.Context, name string, interval ti
 	}
 }
 
-func (q *Queue) submit(ctx context.Context, task *asynq.Task) {
-	_, err := q.client.EnqueueContext(ctx, task)
-	isDuplicate := errors.Is(err, asynq.ErrTaskIDConflict) || errors.Is(err, asynq.ErrDuplicateTask)
-	if err != nil && !isDuplicate && ctx.Err() == nil {
-		q.logger.Warn("job was not enqueued", "job", task.Type(), "error", err)
+func (q *Queue) submit(ctx context.Context, name string, options ...asynq.Option) {
+	_, err := q.client.EnqueueContext(ctx, asynq.NewTask(name, nil, options...), asynq.Queue(q.name))
+	if err != nil && !errors.Is(err, asynq.ErrTaskIDConflict) && ctx.Err() == nil {
+		q.logger.Warn("job was not enqueued", "job", name, "error", err)
 	}
 }
 

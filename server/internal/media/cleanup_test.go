@@ -56,7 +56,7 @@ func TestCleanupKeepsRowsWhileTheMediaDirectoryIsMissing(t *testing.T) {
 	backdateUploads(server, 8)
 	require.NoError(t, os.RemoveAll(server.Config.MediaDirectory))
 
-	err := server.App.Jobs.Run(t.Context(), media.CleanupJob, nil)
+	err := server.App.Jobs.Run(t.Context(), media.CleanupJob)
 
 	require.ErrorIs(t, err, os.ErrNotExist)
 	assert.Equal(t, 1, server.CountRows("uploads"))

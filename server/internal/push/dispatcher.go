@@ -43,7 +43,7 @@ func NewDispatcher(db *gorm.DB, queue *jobs.Queue, senders Senders, logger *slog
 
 // EnqueueSend runs SendJob without waiting for its schedule.
 func (d *Dispatcher) EnqueueSend() {
-	d.queue.Enqueue(SendJob, nil)
+	d.queue.Enqueue(SendJob)
 }
 
 // sendBatch leaves further batches to new jobs, so that a long backlog shares the workers with other jobs.

@@ -156,7 +156,7 @@ func TestConcurrentJobsSendEachPushOnce(t *testing.T) {
 
 	var runs sync.WaitGroup
 	for range 4 {
-		runs.Go(func() { assert.NoError(t, server.App.Jobs.Run(t.Context(), push.SendJob, nil)) })
+		runs.Go(func() { assert.NoError(t, server.App.Jobs.Run(t.Context(), push.SendJob)) })
 	}
 	runs.Wait()
 
