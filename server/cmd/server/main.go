@@ -54,7 +54,7 @@ func serve(ctx context.Context, variables map[string]string) error {
 	if err != nil {
 		return err
 	}
-	services, err := app.NewServices(ctx, cfg)
+	services, err := app.NewServices(cfg)
 	if err != nil {
 		return err
 	}

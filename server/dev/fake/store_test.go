@@ -71,7 +71,7 @@ func TestProductionServicesRefuseAFakeReceipt(t *testing.T) {
 	production := server.NewInstance(func(cfg *config.Config, services *app.Services) {
 		cfg.Store.AppStore = storetest.NewAppStore(t).Settings
 		var err error
-		*services, err = app.NewServices(t.Context(), *cfg)
+		*services, err = app.NewServices(*cfg)
 		require.NoError(t, err)
 		// Only Google Play can judge a token, so its client needs the simulator's address.
 		services.Stores[api.PlatformAndroid] = storetest.NewPlayStore(t).Client

@@ -36,10 +36,7 @@ type App struct {
 	// backgroundRedis keeps the default timeouts and retries, which the worker and subscribers need.
 	backgroundRedis *redis.Client
 	limiter         *ratelimit.Limiter
-	disconnector    session.Disconnector
 	hub             *realtime.Hub
-	// loops run beside the HTTP server. Serve cancels their context after the last request and waits for them.
-	loops []func(context.Context)
 }
 
 // New connects to a migrated database and builds the routes and jobs. It does not need Redis to be up.
@@ -65,7 +62,6 @@ func New(ctx context.Context, cfg config.Config, services Services, logger *slog
 	}
 	a.Jobs = jobs.NewQueue(a.requestRedis, cfg.RedisNamespace, logger)
 	a.limiter = ratelimit.NewLimiter(a.requestRedis, cfg.RedisNamespace, cfg.SessionSecret)
-	a.loops = append(a.loops, a.Jobs.Forward)
 
 	if err := a.wireFeatures(ctx); err != nil {
 		return nil, errors.Join(err, a.Close())

@@ -26,9 +26,8 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 	// The loops outlive ctx because the last requests still publish events and enqueue jobs.
 	loopContext, stopLoops := context.WithCancel(context.WithoutCancel(ctx))
 	var loops sync.WaitGroup
-	for _, loop := range a.loops {
-		loops.Go(func() { loop(loopContext) })
-	}
+	loops.Go(func() { a.Jobs.Forward(loopContext) })
+	loops.Go(func() { a.hub.Run(loopContext) })
 	defer loops.Wait()
 	defer stopLoops()
 
