@@ -36,10 +36,10 @@ module.exports = {
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: NIGHT_COLOR },
     allowBackup: false,
-    // The template and libraries declare these. The system photo picker needs none of them.
+    // The template and libraries declare these, but the app uses none: the system photo picker needs no permission.
     blockedPermissions: [
+      "android.permission.ACCESS_WIFI_STATE",
       "android.permission.READ_EXTERNAL_STORAGE",
-      "android.permission.READ_MEDIA_IMAGES",
       "android.permission.SYSTEM_ALERT_WINDOW",
       "android.permission.WRITE_EXTERNAL_STORAGE",
     ],
@@ -55,6 +55,7 @@ module.exports = {
     ["expo-secure-store", { configureAndroidBackup: false }],
     ["expo-splash-screen", { image: "./assets/splash-icon.png", imageWidth: 160, backgroundColor: NIGHT_COLOR }],
     "expo-web-browser",
+    "./plugins/withAppSwitcherPrivacy",
     ["./plugins/withAsyncStorageSize", { megabytes: 200 }],
   ],
 };

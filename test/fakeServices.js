@@ -29,7 +29,6 @@ export function createFakeServices({ api = createFakeApi(), storefront = createF
     photoFiles: createFakePhotoFiles({ fetch }),
     photoPicker: createFakePhotoPicker(),
     push: createFakePush(),
-    screenProtection: { setEnabled: jest.fn() },
     secureStore: createFakeSecureStore(),
     sharing: { shareFile: jest.fn() },
     storage: createFakeStorage(),

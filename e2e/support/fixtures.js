@@ -22,6 +22,8 @@ function fulfillFromExport(route) {
 /** Switches airplane mode. The app's own files stay available, as on a phone, so the page can be reloaded. */
 export async function setOffline(page, isOffline) {
   const context = page.context();
+  // Chromium treats a page that a route served as public, and would block its requests to localhost.
+  await context.grantPermissions(["local-network-access"]);
   if (isOffline) await context.route(`${APP_URL}/**`, fulfillFromExport);
   await context.setOffline(isOffline);
   if (!isOffline) await context.unroute(`${APP_URL}/**`);

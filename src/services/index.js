@@ -12,7 +12,6 @@ import { passkeyBrowser } from "./passkeyBrowser";
 import { photoFiles } from "./photoFiles";
 import { photoPicker } from "./photoPicker";
 import { push } from "./push";
-import { screenProtection } from "./screenProtection";
 import { sharing } from "./sharing";
 import { systemSettings } from "./systemSettings";
 
@@ -32,7 +31,6 @@ export function createServices({ apiUrl }) {
     photoFiles,
     photoPicker,
     push,
-    screenProtection,
     secureStore: SecureStore,
     sharing,
     storage: AsyncStorage,

@@ -3,10 +3,8 @@ import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
-import { useServices } from "../../context/ServicesContext";
 import { selectIsLocked, selectShouldPrompt, verifyOwner } from "../../store/appLockSlice";
 import { selectAppState } from "../../store/deviceSlice";
-import { selectIsAppLockEnabled } from "../../store/preferencesSlice";
 import { selectIsSignedIn } from "../../store/sessionSlice";
 import PrivacyOverlay from "./PrivacyOverlay";
 
@@ -14,17 +12,11 @@ import PrivacyOverlay from "./PrivacyOverlay";
 export default function PrivacyGuard({ children }) {
   const { t } = useTranslation("settings");
   const dispatch = useDispatch();
-  const { screenProtection } = useServices();
-  const isLockEnabled = useSelector(selectIsAppLockEnabled);
   const isLocked = useSelector(selectIsLocked);
   const shouldPrompt = useSelector(selectShouldPrompt);
   const isInactive = useSelector((state) => selectIsSignedIn(state) && selectAppState(state) !== "active");
   const promptMessage = t("appLock.unlockPrompt");
   const isCovered = isLocked || isInactive;
-
-  useEffect(() => {
-    screenProtection.setEnabled(isLockEnabled);
-  }, [screenProtection, isLockEnabled]);
 
   useEffect(() => {
     if (isLocked) Keyboard.dismiss();
