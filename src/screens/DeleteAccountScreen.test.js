@@ -1,11 +1,11 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { fireEvent, fireEventAsync, screen } from "@testing-library/react-native";
 
 import { dropConnection } from "../../test/fakeApi";
 import { renderApp } from "../../test/renderApp";
 
 async function openConfirmation(deleteReply = null) {
   const app = await renderApp({ route: ["DeleteAccount"], routes: { "DELETE /me": deleteReply } });
-  await fireEventAsync.press(screen.getByRole("button", { name: "Delete my account" }));
+  fireEvent.press(screen.getByRole("button", { name: "Delete my account" }));
   await screen.findByText("Delete @hana_22?");
   return app;
 }

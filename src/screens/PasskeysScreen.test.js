@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { fireEvent, fireEventAsync, screen } from "@testing-library/react-native";
 
 import { buildPage, refuse } from "../../test/fakeApi";
 import { renderApp } from "../../test/renderApp";
@@ -11,7 +11,7 @@ function renderPasskeys(listReply, routes) {
 }
 
 async function removePasskey() {
-  await fireEventAsync.press(await screen.findByRole("button", { name: "Remove the passkey added Jan 4, 2027" }));
+  fireEvent.press(await screen.findByRole("button", { name: "Remove the passkey added Jan 4, 2027" }));
   await fireEventAsync.press(await screen.findByRole("button", { name: "Remove" }));
 }
 

@@ -1,4 +1,4 @@
-import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 
 import { buildMe } from "../../test/builders";
 import { refuse } from "../../test/fakeApi";
@@ -12,6 +12,11 @@ function renderSettings(options) {
 
 async function pressButton(name) {
   await fireEventAsync.press(await screen.findByRole("button", { name }));
+}
+
+// An awaited press would wait for the dialog's answer.
+function openSignOutDialog() {
+  fireEvent.press(screen.getByRole("button", { name: "Sign out" }));
 }
 
 test("a member sees no Moderation row", async () => {
@@ -85,8 +90,7 @@ test("a refused export shows the reason and shares nothing", async () => {
 test("signing out returns to the welcome screen and revokes the token", async () => {
   const { api } = await renderSettings();
 
-  await pressButton("Sign out");
-  await screen.findByText("Sign out of Koyoi?");
+  openSignOutDialog();
   await pressButton("Sign out");
 
   expect(await screen.findByRole("button", { name: "Continue with email" })).toBeOnTheScreen();
@@ -96,8 +100,7 @@ test("signing out returns to the welcome screen and revokes the token", async ()
 test("signing out works offline", async () => {
   await renderSettings({ isConnected: false });
 
-  await pressButton("Sign out");
-  await screen.findByText("Sign out of Koyoi?");
+  openSignOutDialog();
   await pressButton("Sign out");
 
   expect(await screen.findByRole("button", { name: "Continue with email" })).toBeOnTheScreen();
@@ -106,7 +109,7 @@ test("signing out works offline", async () => {
 test("signing out with a draft warns that it will be erased", async () => {
   await renderSettings({ state: { draft: { body: "Unsent words" } } });
 
-  await pressButton("Sign out");
+  openSignOutDialog();
 
   expect(await screen.findByText("Some things haven't been sent")).toBeOnTheScreen();
 });

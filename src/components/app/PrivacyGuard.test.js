@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { fireEvent, fireEventAsync, screen } from "@testing-library/react-native";
 
 import { buildPost } from "../../../test/builders";
 import { changeAppState, navigate, renderApp } from "../../../test/renderApp";
@@ -69,7 +69,7 @@ describe("with the lock on", () => {
     const { authenticate } = await renderWithLock({ isVerified: false });
     let answerPrompt;
     authenticate.mockClear().mockReturnValue(new Promise((resolve) => (answerPrompt = resolve)));
-    await fireEventAsync.press(await screen.findByRole("button", { name: "Unlock" }));
+    fireEvent.press(await screen.findByRole("button", { name: "Unlock" }));
 
     await leaveAndReturn();
     answerPrompt(true);
