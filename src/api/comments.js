@@ -8,7 +8,6 @@ const getPostTags = (postId) => [{ type: "Post", id: postId }];
 
 export const commentsApi = postsApi
   .enhanceEndpoints({
-    addTagTypes: ["Comments"],
     endpoints: {
       createComment: {
         invalidatesTags: (_comment, error, { id }) => (error?.status === 0 ? [] : getPostTags(id)),

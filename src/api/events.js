@@ -4,7 +4,6 @@ import { definePostList } from "./postList";
 
 export const eventsApi = generatedApi
   .enhanceEndpoints({
-    addTagTypes: ["Events"],
     endpoints: {
       getEvent: { providesTags: ["Events"] },
       createEvent: { invalidatesTags: ["Events"] },

@@ -5,7 +5,7 @@ import { definePostList } from "./postList";
 export const FEED_QUERY_OPTIONS = { refetchOnMountOrArgChange: true, refetchCachedPages: false };
 
 /** The feeds outlive their screens, so that they can be shown offline. */
-export const feedsApi = baseApi.enhanceEndpoints({ addTagTypes: ["FollowingFeed"] }).injectEndpoints({
+export const feedsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     listFollowingFeed: build.infiniteQuery(
       definePostList(() => ({ url: "/feeds/following" }), {

@@ -5,7 +5,6 @@ const LIST_OPTIONS = { providesTags: ["Moderation"], keepUnusedDataFor: 0 };
 
 export const moderationApi = generatedApi
   .enhanceEndpoints({
-    addTagTypes: ["Moderation", "PostList", "Post", "Comments"],
     endpoints: {
       createModerationAction: { invalidatesTags: ["Moderation", "PostList", "Post", "Comments"] },
     },

@@ -3,7 +3,6 @@ import { generatedApi } from "./generated/endpoints";
 
 export const notificationsApi = generatedApi
   .enhanceEndpoints({
-    addTagTypes: ["Notifications", "UnreadCount"],
     endpoints: {
       getUnreadCount: { providesTags: ["UnreadCount"] },
       markNotificationsRead: { invalidatesTags: ["UnreadCount"] },

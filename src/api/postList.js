@@ -1,7 +1,4 @@
-import { baseApi } from "./baseApi";
 import { defineCursorList } from "./cursorList";
-
-baseApi.enhanceEndpoints({ addTagTypes: ["PostList"] });
 
 /**
  * Defines a cursor list of posts, which the "PostList" tag invalidates. `postCache` must also name the endpoint.

@@ -11,7 +11,6 @@ async function removePostOnSuccess({ id }, { dispatch, queryFulfilled }) {
 }
 
 export const postsApi = generatedApi.enhanceEndpoints({
-  addTagTypes: ["Post", "PostAuthor", "PostList"],
   endpoints: {
     getPost: {
       providesTags: (post, _error, { id }) => [

@@ -50,17 +50,6 @@ async function restoreUnmutedUser({ id }, { dispatch, queryFulfilled }) {
 
 export const usersApi = generatedApi
   .enhanceEndpoints({
-    addTagTypes: [
-      "Comments",
-      "FollowingFeed",
-      "Me",
-      "Mutes",
-      "Notifications",
-      "Post",
-      "PostList",
-      "UnreadCount",
-      "User",
-    ],
     endpoints: {
       getMe: { providesTags: ["Me"] },
       getUser: { providesTags: ["User"] },

@@ -1,19 +1,20 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
 import TabBar from "../components/ui/TabBar";
-import { composeTabs } from "./composeScreens";
-import { feedTabs } from "./feedScreens";
+import CategoryScreen from "../screens/CategoryScreen";
+import HomeScreen from "../screens/HomeScreen";
+import ProfileScreen from "../screens/ProfileScreen";
+import SearchScreen from "../screens/SearchScreen";
 
 const Tab = createBottomTabNavigator();
-
-const TABS = [...feedTabs, ...composeTabs];
 
 export default function BottomTabs() {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      {TABS.map((tab) => (
-        <Tab.Screen key={tab.name} {...tab} />
-      ))}
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Category" component={CategoryScreen} />
+      <Tab.Screen name="Search" component={SearchScreen} />
+      <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );
 }
