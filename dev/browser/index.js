@@ -8,6 +8,7 @@ import { localAuthentication } from "./localAuthentication";
 import { network } from "./network";
 import { notifications } from "./notifications";
 import { photoFiles } from "./photoFiles";
+import { photoPicker } from "./photoPicker";
 import { secureStore } from "./secureStore";
 import { sharing } from "./sharing";
 import { systemSettings } from "./systemSettings";
@@ -23,6 +24,7 @@ export const browserServices = {
   network,
   notifications,
   photoFiles,
+  photoPicker,
   secureStore,
   sharing,
   systemSettings,

@@ -81,3 +81,10 @@ scene("edit story", async ({ openApp, capture, t, locale }) => {
   await page.getByRole("button", { name: t("post:menu.edit") }).click();
   await capture(page, "compose-edit");
 });
+
+scene("compose photos denied", async ({ openApp, capture, t }) => {
+  const { page } = await openCompose({ openApp, t });
+  await page.evaluate(() => localStorage.setItem("dev:photoPermission", "denied"));
+  await page.getByRole("button", { name: t("compose:photos.add") }).click();
+  await capture(page, "compose-photos-denied");
+});
