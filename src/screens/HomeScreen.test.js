@@ -4,7 +4,7 @@ import { RefreshControl } from "react-native";
 
 import { buildPost } from "../../test/builders";
 import { buildPage, neverRespond, refuse } from "../../test/fakeApi";
-import { renderApp } from "../../test/renderApp";
+import { changeAppState, renderApp } from "../../test/renderApp";
 
 const FOLLOWING = "GET /feeds/following";
 const EMPTY_TITLE = "Follow people to fill your timeline";
@@ -118,4 +118,33 @@ test("pressing the Home tab again scrolls to the top", async () => {
   fireEvent.press(screen.getByRole("tab", { name: "Home" }));
 
   await waitFor(() => expect(scrollToTop).toHaveBeenCalled());
+});
+
+describe("returning from the background", () => {
+  afterEach(() => jest.spyOn(Date, "now").mockRestore());
+
+  async function returnAfter(minuteCount) {
+    await changeAppState("background");
+    jest.spyOn(Date, "now").mockReturnValue(Date.now() + minuteCount * 60_000);
+    await changeAppState("active");
+  }
+
+  test("reloads the feed after an hour", async () => {
+    const { api } = await renderApp({ routes: { [FOLLOWING]: buildFeed("An old story") } });
+    await screen.findByText("An old story");
+    api.on(FOLLOWING, buildFeed("A new story"));
+
+    await returnAfter(60);
+
+    expect(await screen.findByText("A new story")).toBeOnTheScreen();
+  });
+
+  test("keeps the feed after a minute", async () => {
+    const { api } = await renderApp({ routes: { [FOLLOWING]: buildFeed("An old story") } });
+    await screen.findByText("An old story");
+
+    await returnAfter(1);
+
+    expect(api.getRequests(FOLLOWING)).toHaveLength(1);
+  });
 });
