@@ -47,6 +47,8 @@ export const photoFiles = {
   upload(path, { url, headers, parameters, signal, onProgress }) {
     return getFile(path).upload(url, {
       uploadType: UploadType.MULTIPART,
+      // The documented default is "file", but the native code falls back to the file's name.
+      fieldName: "file",
       mimeType: "image/jpeg",
       // A background session waits for a connection instead of failing, which would stall the caller.
       sessionType: "foreground",
