@@ -36,6 +36,8 @@ module.exports = {
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: NIGHT_COLOR },
     allowBackup: false,
+    // Without it, calendar reminders can arrive late.
+    permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
     // The template and libraries declare these, but the app uses none: the system photo picker needs no permission.
     blockedPermissions: [
       "android.permission.ACCESS_WIFI_STATE",

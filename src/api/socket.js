@@ -41,7 +41,8 @@ export function openSocket({ WebSocket, apiUrl, token, onOpen, onMessage, onDrop
     },
     close() {
       clearTimeout(reconnectTimer);
-      socket.onopen = null;
+      // Android ignores a close during the handshake.
+      socket.onopen = () => socket.close();
       socket.onmessage = null;
       socket.onclose = null;
       socket.close();

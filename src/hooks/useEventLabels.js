@@ -1,12 +1,14 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { useTranslation } from "react-i18next";
 
+import useCurrentMinute from "./useCurrentMinute";
 import useFormat from "./useFormat";
 
 /** Returns the formatters for an event's period and for how long it still runs. */
 export default function useEventLabels() {
   const { t } = useTranslation("events");
   const { formatDate } = useFormat();
+  const now = useCurrentMinute();
 
   function formatPeriod(event) {
     return t("period.range", {
@@ -19,7 +21,7 @@ export default function useEventLabels() {
     if (event.status !== "active") {
       return t(`status.${event.status}`);
     }
-    const dayCount = differenceInCalendarDays(event.ends_at, new Date());
+    const dayCount = differenceInCalendarDays(event.ends_at, now);
     return dayCount > 0 ? t("status.daysLeft", { count: dayCount }) : t("status.lastDay");
   }
 

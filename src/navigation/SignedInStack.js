@@ -24,6 +24,8 @@ const Stack = createNativeStackNavigator();
 
 // A native modal presentation would cover the overlay host, which draws sheets and dialogs.
 const MODAL_OPTIONS = { animation: "slide_from_bottom" };
+// On iOS, a full-screen swipe back would compete with the swipe to the previous month.
+const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
 
 export default function SignedInStack() {
   return (
@@ -35,7 +37,7 @@ export default function SignedInStack() {
         <Stack.Screen name="EditProfile" component={EditProfileScreen} />
         <Stack.Screen name="Notifications" component={NotificationsScreen} />
         <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
-        <Stack.Screen name="Calendar" component={CalendarScreen} />
+        <Stack.Screen name="Calendar" component={CalendarScreen} options={EDGE_SWIPE_OPTIONS} />
         <Stack.Screen name="Events" component={EventsScreen} />
         <Stack.Screen name="Event" component={EventScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -5,8 +6,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import useThemedStyles from "../../hooks/useThemedStyles";
 import { SPACING } from "../../theme/tokens";
 
-// Space kept between a focused input and the keyboard, for the pinned footer and the field's error.
-const FOCUSED_INPUT_MARGIN = 120;
+// Space kept between a focused input and the keyboard, besides the pinned footer, for the field's error.
+const FOCUSED_INPUT_MARGIN = 56;
 
 /**
  * The frame of a screen. With `scroll`, `children` are laid out in a padded scroll view that follows the focused
@@ -15,8 +16,14 @@ const FOCUSED_INPUT_MARGIN = 120;
 export default function Screen({ header, footer, scroll = false, scrollRef, contentStyle, footerStyle, children }) {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
   const footerView = footer ? (
-    <View style={[styles.footer, { paddingBottom: insets.bottom + 10 }, footerStyle]}>{footer}</View>
+    <View
+      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+      style={[styles.footer, { paddingBottom: insets.bottom + 10 }, footerStyle]}
+    >
+      {footer}
+    </View>
   ) : null;
 
   // The scroll view makes room for the keyboard itself, so only the footer moves.
@@ -27,7 +34,7 @@ export default function Screen({ header, footer, scroll = false, scrollRef, cont
         {header}
         <KeyboardAwareScrollView
           ref={scrollRef}
-          bottomOffset={FOCUSED_INPUT_MARGIN}
+          bottomOffset={FOCUSED_INPUT_MARGIN + (footer ? footerHeight - insets.bottom : 0)}
           keyboardShouldPersistTaps="handled"
           style={styles.content}
           contentContainerStyle={[styles.scrollContent, { paddingBottom }, contentStyle]}
