@@ -3,6 +3,7 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 
 import { buildPost } from "../../test/builders";
 import { renderPostCard } from "../../test/renderPost";
+import { TAB_ROLE } from "../components/ui/Touchable";
 
 async function openSheet() {
   await renderPostCard(buildPost());
@@ -18,7 +19,7 @@ const queryMenuAction = () => screen.queryByRole("button", { name: "Report" });
 test("a sheet hides the screen behind it from screen readers", async () => {
   await openSheet();
 
-  expect(screen.queryByRole("tab", { name: "Home" })).toBeNull();
+  expect(screen.queryByRole(TAB_ROLE, { name: "Home" })).toBeNull();
 });
 
 test("the screen reader's escape gesture closes a sheet", async () => {

@@ -5,6 +5,7 @@ import { RefreshControl } from "react-native";
 import { buildPost } from "../../test/builders";
 import { buildPage, neverRespond, refuse } from "../../test/fakeApi";
 import { changeAppState, renderApp } from "../../test/renderApp";
+import { TAB_ROLE } from "../components/ui/Touchable";
 
 const FOLLOWING = "GET /feeds/following";
 const EMPTY_TITLE = "Follow people to fill your timeline";
@@ -115,7 +116,7 @@ test("pressing the Home tab again scrolls to the top", async () => {
   await screen.findByText("A story");
   const scrollToTop = jest.spyOn(screen.UNSAFE_getByType(FlashList).props.ref.current, "scrollToTop");
 
-  fireEvent.press(screen.getByRole("tab", { name: "Home" }));
+  fireEvent.press(screen.getByRole(TAB_ROLE, { name: "Home" }));
 
   await waitFor(() => expect(scrollToTop).toHaveBeenCalled());
 });

@@ -8,6 +8,7 @@ import {
   buildReportedTarget,
 } from "../../test/moderationBuilders";
 import { renderApp } from "../../test/renderApp";
+import { TAB_ROLE } from "../components/ui/Touchable";
 
 const ACTION_ROUTE = "POST /moderation/actions";
 
@@ -105,7 +106,7 @@ describe("history", () => {
     { action: "ban", title: "Lift the ban on @maple_leaf?", buttonName: "Lift ban", expectedAction: "unban" },
   ])("undoes $action with $expectedAction", async ({ action, title, buttonName, expectedAction }) => {
     const { api } = await renderModeration({ records: [buildModerationRecord({ action })] });
-    fireEvent.press(screen.getByRole("tab", { name: "History" }));
+    fireEvent.press(screen.getByRole(TAB_ROLE, { name: "History" }));
     await pressButton("Undo");
 
     await confirmDialog(title, buttonName);
@@ -116,7 +117,7 @@ describe("history", () => {
   test("offers no undo for an action that is no longer in force", async () => {
     await renderModeration({ records: [buildModerationRecord({ can_undo: false })] });
 
-    fireEvent.press(screen.getByRole("tab", { name: "History" }));
+    fireEvent.press(screen.getByRole(TAB_ROLE, { name: "History" }));
 
     await screen.findByText("By @night_watch");
     expect(screen.queryByRole("button", { name: "Undo" })).toBeNull();

@@ -3,9 +3,10 @@ import { screen, userEvent } from "@testing-library/react-native";
 import { buildMe } from "../../test/builders";
 import { pressButton } from "../../test/compose";
 import { renderApp } from "../../test/renderApp";
+import { TAB_ROLE } from "../components/ui/Touchable";
 
 function openProfileTab() {
-  return userEvent.press(screen.getByRole("tab", { name: "Profile" }));
+  return userEvent.press(screen.getByRole(TAB_ROLE, { name: "Profile" }));
 }
 
 test("the profile is shown offline", async () => {

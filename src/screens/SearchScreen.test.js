@@ -3,6 +3,7 @@ import { fireEvent, screen, userEvent } from "@testing-library/react-native";
 import { buildAuthor, buildPost } from "../../test/builders";
 import { buildPage } from "../../test/fakeApi";
 import { renderApp } from "../../test/renderApp";
+import { TAB_ROLE } from "../components/ui/Touchable";
 
 const SEARCH_ROUTE = ["Tabs", { screen: "Search" }];
 
@@ -68,7 +69,7 @@ test("Users lists the matching members", async () => {
   await renderSearch();
   await typeQuery("mo");
 
-  await userEvent.press(screen.getByRole("tab", { name: "Users" }));
+  await userEvent.press(screen.getByRole(TAB_ROLE, { name: "Users" }));
 
   expect(await screen.findByRole("button", { name: /Momo/ })).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import { act, fireEvent, screen, userEvent } from "@testing-library/react-native
 import { findPostDetail, getBodyInput, pressButton, renderCompose, writeStory } from "../../../test/compose";
 import { refuse } from "../../../test/fakeApi";
 import { navigate } from "../../../test/renderApp";
+import { TAB_ROLE } from "../ui/Touchable";
 
 const BODY = "We shared one umbrella.";
 
@@ -74,7 +75,7 @@ test("a discarded story leaves Home", async () => {
   await pressButton("Discard story");
   await pressButton("Discard");
 
-  await screen.findByRole("tab", { name: "Following" });
+  await screen.findByRole(TAB_ROLE, { name: "Following" });
   expect(screen.queryByText(BODY)).not.toBeOnTheScreen();
 });
 

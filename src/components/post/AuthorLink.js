@@ -4,8 +4,11 @@ import { View } from "react-native";
 
 import Touchable from "../ui/Touchable";
 
-/** Opens the profile of `author`. Anonymous content, whose `author` is null, links nowhere. */
-export default function AuthorLink({ author, style, hitSlop, children }) {
+/**
+ * Opens the profile of `author`. Anonymous content, whose `author` is null, links nowhere. Screen readers read `detail`
+ * after the link's label, in place of `children`.
+ */
+export default function AuthorLink({ author, detail, style, hitSlop, children }) {
   const { t } = useTranslation("post");
   const navigation = useNavigation();
 
@@ -14,6 +17,7 @@ export default function AuthorLink({ author, style, hitSlop, children }) {
     <Touchable
       role="link"
       aria-label={t("card.openProfile", { name: author.display_name })}
+      aria-valuetext={detail}
       hitSlop={hitSlop}
       onPress={() => navigation.push("UserProfile", { userId: author.id })}
       style={style}

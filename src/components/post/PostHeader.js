@@ -20,7 +20,12 @@ export default function PostHeader({ post, showsHandle, onOpenMenu }) {
 
   return (
     <View style={styles.header}>
-      <AuthorLink author={post.author} hitSlop={getHitSlop(AVATAR_SIZE)} style={styles.author}>
+      <AuthorLink
+        author={post.author}
+        detail={handle ? `@${handle}, ${time}` : time}
+        hitSlop={getHitSlop(AVATAR_SIZE)}
+        style={styles.author}
+      >
         <Avatar user={post.author} size={AVATAR_SIZE} />
         <View style={styles.labels}>
           <AppText variant="name" numberOfLines={1}>

@@ -1,6 +1,8 @@
+import useAnnouncement from "../../hooks/useAnnouncement";
 import AppText from "./AppText";
 
 export default function FieldError({ message, style }) {
+  useAnnouncement(message);
   if (!message) {
     return null;
   }

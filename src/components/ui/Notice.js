@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { useColor } from "../../context/ThemeContext";
+import useAnnouncement from "../../hooks/useAnnouncement";
 import { RADIUS, SPACING, withAlpha } from "../../theme/tokens";
 import AppText from "./AppText";
 import Icon from "./Icon";
@@ -8,6 +9,7 @@ import TextButton from "./TextButton";
 
 /** An inline warning or explanation. `tone` is a palette key. */
 export default function Notice({ icon, message, tone = "premium", action, style }) {
+  useAnnouncement(message);
   const toneColor = useColor(tone);
   return (
     <View

@@ -5,7 +5,7 @@ import useThemedStyles from "../../hooks/useThemedStyles";
 import { RADIUS, SPACING } from "../../theme/tokens";
 import { CONTROL_MAX_FONT_SCALE } from "../../theme/typography";
 import AppText from "./AppText";
-import Touchable from "./Touchable";
+import Touchable, { TAB_ROLE } from "./Touchable";
 
 /** @param {{ options: { value: string, label: string }[] }} props */
 export default function SegmentedControl({ options, value, onChange, style }) {
@@ -23,7 +23,7 @@ export default function SegmentedControl({ options, value, onChange, style }) {
         {options.map((option) => (
           <Touchable
             key={option.value}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={option.value === value}
             hitSlop={SPACING.xs}
             onPress={() => option.value !== value && onChange(option.value)}

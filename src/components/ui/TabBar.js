@@ -11,7 +11,7 @@ import { SPACING, withAlpha } from "../../theme/tokens";
 import AppText from "./AppText";
 import Icon from "./Icon";
 import IconButton from "./IconButton";
-import Touchable from "./Touchable";
+import Touchable, { TAB_ROLE } from "./Touchable";
 
 const TAB_ICONS = { Home: House, Category: LayoutGrid, Search, Profile: User };
 
@@ -33,7 +33,7 @@ export default function TabBar({ state, navigation, insets }) {
     return (
       <Touchable
         key={route.key}
-        role="tab"
+        role={TAB_ROLE}
         aria-selected={isFocused}
         onPress={() => selectTab(route, isFocused)}
         style={styles.slot}
