@@ -28,10 +28,7 @@ async function openAccountStore(services, userId, session) {
 
 async function eraseAccount(services, userId) {
   await eraseScope(services.storage, getAccountScope(userId));
-  await Promise.all([
-    services.fileCache.clear(),
-    ...ACCOUNT_SLICES.map((persistence) => persistence.erase?.(services, userId)),
-  ]);
+  await Promise.all(ACCOUNT_SLICES.map((persistence) => persistence.erase?.(services, userId)));
 }
 
 /** Opens the store of the session that the device holds, without a request. */
@@ -61,6 +58,7 @@ async function endSession(services, state, reason) {
 
   if (reason === "signed_out") await queueTokenRevocation(services, selectToken(state));
   await services.secureStore.deleteItemAsync(CREDENTIALS_KEY);
+  await Promise.all([services.fileCache.clear(), services.notifications.clear()]);
   if (user && !keepsUnsentWork) await eraseAccount(services, user.id);
   return openSignedOutStore(services, reason);
 }

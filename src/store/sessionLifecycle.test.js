@@ -94,6 +94,23 @@ test("another account does not see the unsent work that an expired token left", 
   expect(selectDraft(store.getState()).body).toBe("");
 });
 
+test("an expired token cancels reminders even when unsent work stays", async () => {
+  const device = await openTestStore({ state: DRAFT_STATE });
+  await device.services.notifications.replaceReminders([{ title: "Our anniversary" }]);
+
+  const { services } = await device.changeSession(sessionEnded("expired"));
+
+  expect(services.notifications.reminders).toEqual([]);
+});
+
+test("an expired token clears cached files even when unsent work stays", async () => {
+  const device = await openTestStore({ state: DRAFT_STATE });
+
+  const { services } = await device.changeSession(sessionEnded("expired"));
+
+  expect(services.fileCache.clear).toHaveBeenCalled();
+});
+
 test("an expired token with nothing unsent erases the account's storage", async () => {
   const device = await openTestStore();
 

@@ -80,5 +80,4 @@ export const calendarPersistence = {
   collection: { field: "entries" },
   transientFields: ["isSyncing", "isSyncQueued", "hasSyncFailed"],
   selectHasUnsentWork: (state) => selectPendingEntries(state).length > 0,
-  erase: (services) => services.notifications.clear(),
 };

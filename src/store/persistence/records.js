@@ -11,7 +11,7 @@ import { shallowEqual } from "react-redux";
  * @property {{field: string, migrations?: Function[]}} [collection] A field of items by id that is stored as one record
  *   per item, because Android cannot read a value above about 2 MB.
  * @property {(rootState: object) => boolean} [selectHasUnsentWork]
- * @property {(services: object, userId: string) => Promise<void>} [erase] Removes the slice's files or reminders.
+ * @property {(services: object, userId: string) => Promise<void>} [erase] Removes the slice's files.
  */
 
 function encodeRecord(data, migrations = []) {
