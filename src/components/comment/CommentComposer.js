@@ -34,7 +34,7 @@ export default function CommentComposer({ post, inputRef, onSent }) {
   return (
     <>
       <PiiWarning text={text} onChangeText={setText} />
-      <FieldError message={errorMessage} style={styles.note} />
+      <FieldError message={hasText ? errorMessage : null} style={styles.note} />
       {hasText ? (
         <View style={[styles.note, styles.status]}>
           <AppText variant="caption" color="textMuted" style={styles.hint}>

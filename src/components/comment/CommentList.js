@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { orderComments, useListCommentsInfiniteQuery } from "../../api/comments";
+import { getListItems } from "../../api/cursorList";
 import useFormat from "../../hooks/useFormat";
 import { SPACING } from "../../theme/tokens";
 import ReportSheet from "../moderation/ReportSheet";
@@ -23,7 +24,8 @@ function useComments(post) {
   const commentCountRef = useRef(post.comment_count);
 
   const reloadComments = useEffectEvent(() => {
-    if (query.currentData?.pages.length <= MAX_LIVE_PAGE_COUNT) query.refetch();
+    // Reloading would drop a sent comment that belongs to a page which is not loaded yet.
+    if (!query.hasNextPage && query.currentData?.pages.length <= MAX_LIVE_PAGE_COUNT) query.refetch();
   });
   useEffect(() => {
     if (commentCountRef.current !== post.comment_count) reloadComments();
@@ -38,6 +40,8 @@ export default function CommentList({ post, header, onRefresh, ref }) {
   const { t } = useTranslation("post");
   const { formatCount } = useFormat();
   const query = useComments(post);
+  // The count includes comments by muted members.
+  const isEmpty = query.isSuccess && getListItems(query.currentData).length === 0;
   const [menuComment, setMenuComment] = useState(null);
   const [reportTarget, setReportTarget] = useState(null);
 
@@ -54,7 +58,7 @@ export default function CommentList({ post, header, onRefresh, ref }) {
         header={
           <View style={styles.header}>
             {header}
-            {post.comment_count > 0 ? (
+            {post.comment_count > 0 && !isEmpty ? (
               <SectionLabel>
                 {t("comments.heading", { count: post.comment_count, value: formatCount(post.comment_count) })}
               </SectionLabel>

@@ -60,6 +60,32 @@ test("a higher live count loads the new comment", async () => {
   expect(await screen.findByText("Just arrived")).toBeOnTheScreen();
 });
 
+test("a sent comment stays listed while later pages are not loaded", async () => {
+  const post = buildPost({ comment_count: 45 });
+  const firstPage = buildPage([buildComment()], "next");
+  const { services } = await renderPostDetail(post, {
+    [LIST_COMMENTS]: ({ query }) => (query.cursor ? refuse(500, "internal_error") : firstPage),
+    "POST /posts/:id/comments": ({ body }) => buildComment(body),
+  });
+  await userEvent.paste(screen.getByLabelText("Comment"), "Good luck");
+  await userEvent.press(screen.getByRole("button", { name: "Send" }));
+  await screen.findByText("Good luck");
+
+  await act(async () =>
+    services.WebSocket.instances.at(-1).receive("post:counts", { postId: post.id, like_count: 0, comment_count: 46 }),
+  );
+
+  await screen.findByText("46 comments");
+  expect(screen.getByText("Good luck")).toBeOnTheScreen();
+});
+
+test("a count of comments that the member cannot see gets no heading", async () => {
+  await renderPostDetail(buildPost({ comment_count: 1 }));
+
+  await screen.findByText("No comments yet");
+  expect(screen.queryByText("1 comment")).toBeNull();
+});
+
 test("failed comments do not look like no comments", async () => {
   await renderPostDetail(buildPost(), { [LIST_COMMENTS]: refuse(500, "internal_error") });
 
