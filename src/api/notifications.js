@@ -34,6 +34,7 @@ export function receiveNotification(notification) {
       }),
     );
     dispatch(notificationsApi.util.invalidateTags(["UnreadCount"]));
+    if (notification.type === "event") dispatch(notificationsApi.util.invalidateTags(["Events"]));
   };
 }
 

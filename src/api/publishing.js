@@ -32,6 +32,8 @@ export function updatePost(post, fields) {
     if (Object.keys(postUpdate).length === 0) return post;
     const editedPost = await dispatch(sendMutation(postsApi.endpoints.updatePost, { id: post.id, postUpdate }));
     dispatch(storeEditedPost(editedPost));
+    // The post may now belong in a list that has never held it.
+    if ("category" in postUpdate || "event_id" in postUpdate) dispatch(postsApi.util.invalidateTags(["PostList"]));
     return editedPost;
   };
 }

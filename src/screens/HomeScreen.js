@@ -33,6 +33,12 @@ export default function HomeScreen({ navigation }) {
     (nextFeed === "following" ? followingQuery : newQuery).refetch();
   }
 
+  // The other feed is stored for offline reading too, so it must not keep what this refresh finds removed.
+  function refreshOtherContent() {
+    (isFollowing ? newQuery : followingQuery).refetch();
+    dispatch(baseApi.util.invalidateTags(["Events"]));
+  }
+
   const empty = isFollowing ? (
     <EmptyState
       icon={HeartHandshake}
@@ -55,7 +61,7 @@ export default function HomeScreen({ navigation }) {
         listKey={feed}
         query={query}
         empty={empty}
-        onRefresh={() => dispatch(baseApi.util.invalidateTags(["Events"]))}
+        onRefresh={refreshOtherContent}
         toolbar={
           <SegmentedControl
             options={FEEDS.map((value) => ({ value, label: t(`feeds.${value}`) }))}

@@ -149,3 +149,14 @@ describe("returning from the background", () => {
     expect(api.getRequests(FOLLOWING)).toHaveLength(1);
   });
 });
+
+test("refreshing Following also refreshes the stored New feed", async () => {
+  const { api, store } = await renderApp({ routes: { "GET /feeds/new": buildFeed("By a member banned since") } });
+  const getStoredPosts = () => store.getState().feedCache.pages.new?.items;
+  await waitFor(() => expect(getStoredPosts()).toHaveLength(1));
+  api.on("GET /feeds/new", buildPage());
+
+  await pullToRefresh();
+
+  await waitFor(() => expect(getStoredPosts()).toEqual([]));
+});

@@ -1,4 +1,4 @@
-import { createSlice } from "@reduxjs/toolkit";
+import { createSlice, isRejectedWithValue } from "@reduxjs/toolkit";
 
 import { generatedApi } from "../api/generated/endpoints";
 
@@ -9,6 +9,9 @@ import { generatedApi } from "../api/generated/endpoints";
  * @property {string | null} expiresAt
  */
 
+/** @type {Entitlement} */
+const NO_ENTITLEMENT = { premium: false, productId: null, expiresAt: null };
+
 /** @returns {Entitlement} */
 export function parseEntitlement({ premium, product_id: productId, expires_at: expiresAt }) {
   return { premium, productId, expiresAt };
@@ -17,13 +20,18 @@ export function parseEntitlement({ premium, product_id: productId, expires_at: e
 /** The server's last answer. It is stored, so that the backgrounds stay unlocked after an offline launch. */
 export const entitlementSlice = createSlice({
   name: "entitlement",
-  initialState: { premium: false, productId: null, expiresAt: null },
+  initialState: NO_ENTITLEMENT,
   reducers: {
     entitlementChanged: (_state, { payload: entitlement }) => entitlement,
   },
   extraReducers: (builder) => {
     builder.addMatcher(generatedApi.endpoints.getEntitlement.matchFulfilled, (_state, { payload }) =>
       parseEntitlement(payload),
+    );
+    // The subscription lapsed after the last answer.
+    builder.addMatcher(
+      (action) => isRejectedWithValue(action) && action.payload.code === "premium_required",
+      () => NO_ENTITLEMENT,
     );
   },
   selectors: {

@@ -1,5 +1,6 @@
-import { useNavigation } from "@react-navigation/native";
+import { useNavigation, useScrollToTop } from "@react-navigation/native";
 import SearchX from "lucide-react-native/icons/search-x";
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -31,8 +32,11 @@ export function UserResults({ searchQuery }) {
   const { t } = useTranslation("search");
   const navigation = useNavigation();
   const query = useSearchUsersInfiniteQuery({ q: searchQuery }, FEED_QUERY_OPTIONS);
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
   return (
     <PaginatedList
+      ref={listRef}
       listKey={searchQuery}
       query={query}
       gap={SPACING.sm}
