@@ -10,6 +10,7 @@ import { useDispatch, useStore } from "react-redux";
 import { useToast } from "../context/ToastContext";
 import { selectEntry } from "../store/calendar/calendarSlice";
 import { deleteEntry, saveEntry } from "../store/calendar/calendarThunks";
+import { hasSameValues } from "../store/calendar/localEntry";
 import { entryFormSchema, getNewEntryFields, toEntryValues, toFormFields } from "../utils/calendar/entryForm";
 import { toDateString } from "../utils/calendar/wallClock";
 import { playSuccessHaptic } from "../utils/haptics";
@@ -26,7 +27,7 @@ export default function useEntryEditor({ entryId, date, tag }) {
   const showToast = useToast();
 
   // A snapshot, because saving must detect a sync that changed the entry while the form was open.
-  const [original] = useState(() => selectEntry(store.getState(), entryId));
+  const [original, setOriginal] = useState(() => selectEntry(store.getState(), entryId));
   const [id] = useState(() => entryId ?? randomUUID());
   const form = useForm({
     resolver: zodResolver(entryFormSchema),
@@ -40,7 +41,13 @@ export default function useEntryEditor({ entryId, date, tag }) {
   const showStorageError = () => showError("saveFailed");
 
   async function saveFields(fields) {
-    await dispatch(saveEntry({ id, original, values: toEntryValues(fields) }));
+    const values = toEntryValues(fields);
+    await dispatch(saveEntry({ id, original, values })).catch((error) => {
+      // The store keeps what storage refused, and the next save must not take that for another device's edit.
+      const current = selectEntry(store.getState(), id);
+      if (hasSameValues(current, values)) setOriginal(current);
+      throw error;
+    });
     playSuccessHaptic();
     leaveScreen();
     // A yearly entry may have been opened from a later year, which stays selected.

@@ -12,12 +12,14 @@ import Notice from "../components/ui/Notice";
 import Screen from "../components/ui/Screen";
 import StackHeader from "../components/ui/StackHeader";
 import useEntryEditor from "../hooks/useEntryEditor";
+import usePhotoPicker from "../hooks/usePhotoPicker";
 import { getErrorMessage } from "../i18n/errorMessages";
 import { TEXT_LIMITS } from "../utils/schemas";
 
 export default function CalendarEntryScreen({ route }) {
   const { t } = useTranslation("calendar");
   const { original, control, setValue, isSaving, submitForm, requestDeletion } = useEntryEditor(route.params ?? {});
+  const picker = usePhotoPicker();
   const { field: tagField } = useController({ control, name: "tag" });
 
   function selectTag(tag) {
@@ -36,7 +38,14 @@ export default function CalendarEntryScreen({ route }) {
         <StackHeader
           leading="close"
           title={t(original ? "editor.editTitle" : "editor.newTitle")}
-          trailing={<Button size="small" label={t("common:save")} disabled={isSaving} onPress={() => submitForm()} />}
+          trailing={
+            <Button
+              size="small"
+              label={t("common:save")}
+              disabled={isSaving || picker.isPicking}
+              onPress={() => submitForm()}
+            />
+          }
         />
       }
     >
@@ -66,7 +75,7 @@ export default function CalendarEntryScreen({ route }) {
         limit={TEXT_LIMITS.entryNote}
         multiline
       />
-      <PhotoField control={control} />
+      <PhotoField control={control} picker={picker} />
       {original ? <Button icon={Trash2} label={t("editor.delete")} variant="danger" onPress={requestDeletion} /> : null}
     </Screen>
   );

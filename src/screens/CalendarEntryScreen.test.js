@@ -40,6 +40,19 @@ async function saveAndGetWrite(api) {
 }
 
 describe("saving", () => {
+  test("stores one entry when the text changes after a failed save", async () => {
+    const { services, store } = await renderEditor();
+    await typeText("Title", "First try");
+    services.storage.multiSet.mockRejectedValueOnce(new Error("The disk is full."));
+    await press("button", "Save");
+    await screen.findByRole("alert");
+
+    await typeText("Title", "Second try");
+    await press("button", "Save");
+
+    await waitFor(() => expect(selectEntries(store.getState())).toMatchObject([{ title: "Second try" }]));
+  });
+
   test("sends every field of a new entry", async () => {
     const { api } = await renderEditor();
     await press("radio", "Plan");

@@ -23,6 +23,7 @@ export default function EventEditorScreen({ route }) {
       size="small"
       label={t(event ? "common:save" : "editor.publish")}
       loading={isSaving}
+      disabled={banner.isPicking}
       onPress={() => submitForm()}
     />
   );

@@ -13,11 +13,14 @@ import Button from "../ui/Button";
 import IconButton from "../ui/IconButton";
 import EntryPhoto from "./EntryPhoto";
 
-/** The entry form's optional photo. Picked files that end up in no entry are removed when the form closes. */
-export default function PhotoField({ control }) {
+/**
+ * The entry form's optional photo. `picker` is the result of `usePhotoPicker`. Picked files that end up in no entry are
+ * removed when the form closes.
+ */
+export default function PhotoField({ control, picker }) {
   const { t } = useTranslation("calendar", { keyPrefix: "editor" });
   const dispatch = useDispatch();
-  const { pickPhotos, isPicking, isDenied } = usePhotoPicker();
+  const { pickPhotos, isPicking, isDenied } = picker;
   const { value: photo, onChange: setPhoto } = useController({ control, name: "photo" }).field;
   const pickedPathsRef = useRef([]);
 
