@@ -1591,6 +1591,7 @@ components:
       additionalProperties: false
       required: [title, hashtag, category, starts_at, ends_at]
       properties:
+        id: { type: string, format: uuid, description: A repeated id replaces that event and sends no second notice. }
         title: { type: string, description: 1 to 60 characters. }
         description: { type: string, default: "", description: Up to 1000 characters. }
         banner_url: { type: string, maxLength: 200, nullable: true }

@@ -1,7 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { addDays } from "date-fns/addDays";
 import { startOfMinute } from "date-fns/startOfMinute";
+import { randomUUID } from "expo-crypto";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
+import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod/v3";
@@ -44,6 +46,8 @@ export default function useEventEditor(event) {
   const showToast = useToast();
   const [createEvent] = useCreateEventMutation();
   const [updateEvent] = useUpdateEventMutation();
+  // Every attempt sends the same id, so a lost response cannot publish the event twice.
+  const [id] = useState(() => event?.id ?? randomUUID());
   const banner = usePhotoField("banner", event?.banner_url ?? null);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(eventSchema),
@@ -58,7 +62,9 @@ export default function useEventEditor(event) {
       starts_at: values.starts_at.toISOString(),
       ends_at: values.ends_at.toISOString(),
     };
-    const request = event ? updateEvent({ id: event.id, eventUpdate: fields }) : createEvent({ eventCreation: fields });
+    const request = event
+      ? updateEvent({ id, eventUpdate: fields })
+      : createEvent({ eventCreation: { id, ...fields } });
     await request.unwrap();
     showToast({ message: t("editor.saved") });
     leaveScreen();

@@ -26,6 +26,12 @@ const (
 	maxYear              = 2999
 )
 
+// replaceOnRetry leaves the notice's progress as it is.
+var replaceOnRetry = clause.OnConflict{
+	Columns:   []clause.Column{{Name: "id"}},
+	DoUpdates: clause.AssignmentColumns([]string{"title", "description", "banner_url", "hashtag", "category", "starts_at", "ends_at"}),
+}
+
 // CreateEvent implements POST /events.
 func (h *Handler) CreateEvent(ctx context.Context, request api.CreateEventRequestObject) (api.CreateEventResponseObject, error) {
 	body := request.Body
@@ -38,6 +44,7 @@ func (h *Handler) CreateEvent(ctx context.Context, request api.CreateEventReques
 		StartsAt:  body.StartsAt,
 		EndsAt:    body.EndsAt,
 	}
+	assignIfSet(&event.ID, body.ID)
 	assignIfSet(&event.Description, body.Description)
 	if err := cleanEvent(&event); err != nil {
 		return nil, err
@@ -47,7 +54,7 @@ func (h *Handler) CreateEvent(ctx context.Context, request api.CreateEventReques
 		if err := attachBanner(ctx, tx, event); err != nil {
 			return err
 		}
-		return tx.Create(&event).Error
+		return tx.Clauses(replaceOnRetry).Create(&event).Error
 	})
 	if err != nil {
 		return nil, err

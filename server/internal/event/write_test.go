@@ -95,3 +95,17 @@ func TestNullRemovesTheBanner(t *testing.T) {
 	assert.Nil(t, apptest.Decode[api.Event](response).BannerURL)
 	server.Guest.Get(*creation.BannerURL).RequireError(api.ErrorCodeNotFound)
 }
+
+func TestRepeatedCreationStoresOneEventWithTheLastTitle(t *testing.T) {
+	server := apptest.New(t)
+	moderator := server.NewModerator("moderator")
+	creation := buildCreation(0)
+	creation.ID = new(uuid.New())
+	apptest.Decode[api.Event](moderator.Post("/events", creation))
+	creation.Title = "Corrected"
+
+	apptest.Decode[api.Event](moderator.Post("/events", creation))
+
+	assert.Equal(t, 1, server.CountRows("events"))
+	assert.Equal(t, 1, server.CountRows("events WHERE title = 'Corrected'"))
+}
