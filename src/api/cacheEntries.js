@@ -33,3 +33,11 @@ export function removeListItems(data, predicate) {
     if (page.items.some(predicate)) page.items = page.items.filter((item) => !predicate(item));
   }
 }
+
+/** Returns an `onQueryStarted` handler that calls `updateCache(args, dispatch, data)` once the request has succeeded. */
+export function runOnSuccess(updateCache) {
+  return async (args, { dispatch, queryFulfilled }) => {
+    const [outcome] = await Promise.allSettled([queryFulfilled]);
+    if (outcome.status === "fulfilled") updateCache(args, dispatch, outcome.value.data);
+  };
+}

@@ -1,4 +1,4 @@
-import { removeListItems, updateCacheEntries } from "./cacheEntries";
+import { removeListItems, runOnSuccess, updateCacheEntries } from "./cacheEntries";
 import { defineCursorList, getListItems } from "./cursorList";
 import { refreshNotifications } from "./notifications";
 import { postsApi } from "./posts";
@@ -11,20 +11,14 @@ export const commentsApi = postsApi
     endpoints: {
       createComment: {
         invalidatesTags: (_comment, error, { id }) => (error?.status === 0 ? [] : getPostTags(id)),
-        async onQueryStarted({ id }, { dispatch, queryFulfilled }) {
-          const [{ value }] = await Promise.allSettled([queryFulfilled]);
-          if (value) dispatch(appendComment(id, value.data));
-        },
+        onQueryStarted: runOnSuccess(({ id }, dispatch, comment) => dispatch(appendComment(id, comment))),
       },
       deleteComment: {
         invalidatesTags: (_result, error, { postId }) => (error ? [] : getPostTags(postId)),
-        async onQueryStarted({ id }, { dispatch, queryFulfilled }) {
-          const [{ value }] = await Promise.allSettled([queryFulfilled]);
-          if (value) {
-            dispatch(removeComment(id));
-            dispatch(refreshNotifications());
-          }
-        },
+        onQueryStarted: runOnSuccess(({ id }, dispatch) => {
+          dispatch(removeComment(id));
+          dispatch(refreshNotifications());
+        }),
       },
     },
   })

@@ -1,13 +1,11 @@
+import { runOnSuccess } from "./cacheEntries";
 import { generatedApi } from "./generated/endpoints";
 import { refreshNotifications } from "./notifications";
 import { removeCachedPost, removeListedPost, updateListedPost } from "./postCache";
 
-async function removePostOnSuccess({ id }, { dispatch, queryFulfilled }) {
-  const [{ status }] = await Promise.allSettled([queryFulfilled]);
-  if (status === "fulfilled") {
-    dispatch(removeCachedPost(id));
-    dispatch(refreshNotifications());
-  }
+function removePost({ id }, dispatch) {
+  dispatch(removeCachedPost(id));
+  dispatch(refreshNotifications());
 }
 
 export const postsApi = generatedApi.enhanceEndpoints({
@@ -26,8 +24,8 @@ export const postsApi = generatedApi.enhanceEndpoints({
         }
       },
     },
-    deletePost: { onQueryStarted: removePostOnSuccess },
-    hidePost: { onQueryStarted: removePostOnSuccess },
+    deletePost: { onQueryStarted: runOnSuccess(removePost) },
+    hidePost: { onQueryStarted: runOnSuccess(removePost) },
     unhidePost: { invalidatesTags: (_result, error, { id }) => (error ? [] : ["PostList", { type: "Post", id }]) },
   },
 });

@@ -1,5 +1,5 @@
 import { baseApi } from "./baseApi";
-import { removeListItems, updateCacheEntries } from "./cacheEntries";
+import { removeListItems, runOnSuccess, updateCacheEntries } from "./cacheEntries";
 import { defineCursorList } from "./cursorList";
 import { generatedApi } from "./generated/endpoints";
 import { removeCachedAuthor } from "./postCache";
@@ -32,18 +32,14 @@ function setCachedMuteState(userId, isMuted) {
   });
 }
 
-async function removeMutedUser({ id }, { dispatch, queryFulfilled }) {
-  const [{ status }] = await Promise.allSettled([queryFulfilled]);
-  if (status !== "fulfilled") return;
+function removeMutedUser({ id }, dispatch) {
   dispatch(removeCachedAuthor(id));
   dispatch(removeUserFromList("searchUsers", id));
   dispatch(updateCacheEntries("listNotifications", (data) => removeListItems(data, (item) => item.actor?.id === id)));
   dispatch(setCachedMuteState(id, true));
 }
 
-async function restoreUnmutedUser({ id }, { dispatch, queryFulfilled }) {
-  const [{ status }] = await Promise.allSettled([queryFulfilled]);
-  if (status !== "fulfilled") return;
+function restoreUnmutedUser({ id }, dispatch) {
   dispatch(removeUserFromList("listMutes", id));
   dispatch(setCachedMuteState(id, false));
 }
@@ -63,11 +59,11 @@ export const usersApi = generatedApi
         invalidatesTags: invalidateOnSuccess(["FollowingFeed", "Me"]),
       },
       muteUser: {
-        onQueryStarted: removeMutedUser,
+        onQueryStarted: runOnSuccess(removeMutedUser),
         invalidatesTags: invalidateOnSuccess(["Me", "Mutes", "Notifications", "UnreadCount", "User"]),
       },
       unmuteUser: {
-        onQueryStarted: restoreUnmutedUser,
+        onQueryStarted: runOnSuccess(restoreUnmutedUser),
         invalidatesTags: invalidateOnSuccess(["Comments", "Notifications", "Post", "PostList", "UnreadCount"]),
       },
     },
@@ -85,7 +81,6 @@ export const {
   useGetUserQuery,
   useListMutesInfiniteQuery,
   useListUserPostsInfiniteQuery,
-  useMuteUserMutation,
   useUnfollowUserMutation,
   useUnmuteUserMutation,
   useUpdateMeMutation,

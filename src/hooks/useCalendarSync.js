@@ -2,13 +2,13 @@ import { useEffect } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import { selectCalendar, selectSendableEntries } from "../store/calendar/calendarSlice";
 import { syncCalendar } from "../store/calendar/calendarThunks";
-import { selectIsForeground, selectIsOnline } from "../store/deviceSlice";
+import { selectIsOnlineInForeground } from "../store/deviceSlice";
 import useOnResume from "./useOnResume";
 
 const RETRY_DELAY_MS = 30_000;
 
 function selectNeedsRetry(state) {
-  const isIdle = selectIsOnline(state) && selectIsForeground(state) && !selectCalendar(state).isSyncing;
+  const isIdle = selectIsOnlineInForeground(state) && !selectCalendar(state).isSyncing;
   return isIdle && selectSendableEntries(state).length > 0;
 }
 

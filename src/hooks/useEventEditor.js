@@ -2,7 +2,6 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { addDays } from "date-fns/addDays";
 import { startOfMinute } from "date-fns/startOfMinute";
 import { randomUUID } from "expo-crypto";
-import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -10,9 +9,9 @@ import { z } from "zod/v3";
 
 import { useCreateEventMutation, useUpdateEventMutation } from "../api/events";
 import { useToast } from "../context/ToastContext";
-import { getErrorMessage } from "../i18n/errorMessages";
 import { eventDescriptionSchema, eventHashtagSchema, eventTitleSchema } from "../utils/schemas";
 import useDiscardGuard from "./useDiscardGuard";
+import useErrorToast from "./useErrorToast";
 import usePhotoField from "./usePhotoField";
 
 const DEFAULT_DURATION_DAYS = 7;
@@ -44,6 +43,7 @@ function getInitialValues(event) {
 export default function useEventEditor(event) {
   const { t } = useTranslation("events");
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const [createEvent] = useCreateEventMutation();
   const [updateEvent] = useUpdateEventMutation();
   // Every attempt sends the same id, so a lost response cannot publish the event twice.
@@ -70,9 +70,7 @@ export default function useEventEditor(event) {
     leaveScreen();
   }
 
-  const submitForm = handleSubmit((values) =>
-    saveEvent(values).catch((error) => showToast({ icon: CircleAlert, message: getErrorMessage(error) })),
-  );
+  const submitForm = handleSubmit((values) => saveEvent(values).catch(showErrorToast));
 
   return { control, banner, isSaving: formState.isSubmitting, submitForm };
 }

@@ -1,10 +1,8 @@
-import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { useTranslation } from "react-i18next";
 
 import { useCreateModerationActionMutation } from "../api/moderation";
-import { useToast } from "../context/ToastContext";
-import { getErrorMessage } from "../i18n/errorMessages";
 import useConfirm from "./useConfirm";
+import useErrorToast from "./useErrorToast";
 
 const ACCOUNT_ACTIONS = ["ban", "unban"];
 
@@ -15,7 +13,7 @@ const ACCOUNT_ACTIONS = ["ban", "unban"];
 export default function useModerationAction(target) {
   const { t } = useTranslation("moderation");
   const confirm = useConfirm();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const [createAction, { isLoading, originalArgs }] = useCreateModerationActionMutation();
 
   async function applyAction(action) {
@@ -30,7 +28,7 @@ export default function useModerationAction(target) {
 
     const { target_type, target_id } = target;
     const { error } = await createAction({ moderationActionCreation: { target_type, target_id, action } });
-    if (error) showToast({ icon: CircleAlert, message: getErrorMessage(error) });
+    if (error) showErrorToast(error);
   }
 
   return { applyAction, pendingAction: isLoading ? originalArgs.moderationActionCreation.action : null };

@@ -1,8 +1,7 @@
-import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { useDispatch } from "react-redux";
 
 import { useToast } from "../context/ToastContext";
-import { getErrorMessage } from "../i18n/errorMessages";
+import useErrorToast from "./useErrorToast";
 
 /**
  * Returns `runMutation(endpoint, args, successToast?)`, which resolves to whether the request succeeded. It reports
@@ -11,11 +10,12 @@ import { getErrorMessage } from "../i18n/errorMessages";
 export default function useMutationWithToast() {
   const dispatch = useDispatch();
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
 
   return async function runMutation(endpoint, args, successToast) {
     const { error } = await dispatch(endpoint.initiate(args, { track: false }));
     if (error) {
-      showToast({ icon: CircleAlert, message: getErrorMessage(error) });
+      showErrorToast(error);
     } else if (successToast) {
       showToast(successToast);
     }

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
-import { selectIsForeground, selectIsOnline } from "../store/deviceSlice";
+import { selectIsOnlineInForeground } from "../store/deviceSlice";
 import { deliverOutbox } from "../store/outboxDelivery";
 import { selectHasPendingRequests, selectWithdrawnPostIds } from "../store/outboxSlice";
 import usePostedToast from "./usePostedToast";
@@ -10,7 +10,7 @@ import usePostedToast from "./usePostedToast";
 const RETRY_INTERVAL_MS = 30_000;
 
 function selectShouldDeliver(state) {
-  return selectHasPendingRequests(state) && selectIsOnline(state) && selectIsForeground(state);
+  return selectHasPendingRequests(state) && selectIsOnlineInForeground(state);
 }
 
 /** Sends the outbox whenever it has work and the app is online. Mounted once per session. */

@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 import { notificationsApi } from "../api/notifications";
 import { useServices } from "../context/ServicesContext";
-import { selectIsForeground, selectIsOnline } from "../store/deviceSlice";
+import { selectIsOnlineInForeground } from "../store/deviceSlice";
 import { selectNotificationPermission, selectPushPreferences } from "../store/notificationSlice";
 import { registerPushToken } from "../store/pushRegistration";
 
 function selectCanRegister(state) {
-  return selectNotificationPermission(state) === "granted" && selectIsOnline(state) && selectIsForeground(state);
+  return selectNotificationPermission(state) === "granted" && selectIsOnlineInForeground(state);
 }
 
 /**

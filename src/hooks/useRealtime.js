@@ -5,7 +5,7 @@ import { updateCachedPost } from "../api/postCache";
 import { openSocket } from "../api/socket";
 import { listWatchedPostIds, onWatchedPostsChange } from "../api/watchedPosts";
 import { useServices } from "../context/ServicesContext";
-import { selectIsForeground, selectIsOnline } from "../store/deviceSlice";
+import { selectIsOnlineInForeground } from "../store/deviceSlice";
 import { selectToken } from "../store/sessionSlice";
 
 // Scrolling mounts many cards in a burst, which becomes one message.
@@ -30,7 +30,7 @@ export default function useRealtime() {
   const dispatch = useDispatch();
   const { apiUrl, WebSocket } = useServices();
   const token = useSelector(selectToken);
-  const isActive = useSelector((state) => selectIsOnline(state) && selectIsForeground(state));
+  const isActive = useSelector(selectIsOnlineInForeground);
 
   useEffect(() => {
     if (!isActive) return undefined;

@@ -30,3 +30,5 @@ export const deviceSlice = createSlice({
 
 export const { connectionChanged, reachabilityChanged, appStateChanged, storageStatusChanged } = deviceSlice.actions;
 export const { selectIsOnline, selectAppState, selectIsForeground, selectIsStorageFailing } = deviceSlice.selectors;
+
+export const selectIsOnlineInForeground = (state) => selectIsOnline(state) && selectIsForeground(state);

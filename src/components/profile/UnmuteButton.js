@@ -3,18 +3,20 @@ import { useTranslation } from "react-i18next";
 
 import { useUnmuteUserMutation } from "../../api/users";
 import { useToast } from "../../context/ToastContext";
-import { getErrorMessage } from "../../i18n/errorMessages";
+import useErrorToast from "../../hooks/useErrorToast";
 import Button from "../ui/Button";
 
 export default function UnmuteButton({ user }) {
   const { t } = useTranslation("profile");
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const [sendUnmute, { isLoading }] = useUnmuteUserMutation();
   const name = user.display_name;
 
   async function unmuteUser() {
     const { error } = await sendUnmute({ id: user.id });
-    showToast({ icon: Volume2, message: error ? getErrorMessage(error) : t("mute.undone", { name }) });
+    if (error) showErrorToast(error);
+    else showToast({ icon: Volume2, message: t("mute.undone", { name }) });
   }
 
   return (

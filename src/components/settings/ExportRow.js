@@ -1,4 +1,3 @@
-import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Download from "lucide-react-native/icons/download";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
@@ -6,8 +5,7 @@ import { ActivityIndicator } from "react-native";
 import { useDownloadExportMutation } from "../../api/account";
 import { useServices } from "../../context/ServicesContext";
 import { useTheme } from "../../context/ThemeContext";
-import { useToast } from "../../context/ToastContext";
-import { getErrorMessage } from "../../i18n/errorMessages";
+import useErrorToast from "../../hooks/useErrorToast";
 import Row from "../ui/Row";
 
 const ZIP_FILE_TYPE = { mimeType: "application/zip", UTI: "public.zip-archive" };
@@ -16,14 +14,14 @@ export default function ExportRow() {
   const { t } = useTranslation("settings");
   const { colors } = useTheme();
   const { sharing } = useServices();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const [downloadExport, { isLoading }] = useDownloadExportMutation();
 
   function shareExport() {
     downloadExport()
       .unwrap()
       .then((uri) => sharing.shareFile(uri, { ...ZIP_FILE_TYPE, dialogTitle: t("export.title") }))
-      .catch((error) => showToast({ icon: CircleAlert, message: getErrorMessage(error) }));
+      .catch(showErrorToast);
   }
 
   return (

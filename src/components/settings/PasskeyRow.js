@@ -1,14 +1,12 @@
-import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Cloud from "lucide-react-native/icons/cloud";
 import KeyRound from "lucide-react-native/icons/key-round";
 import Trash from "lucide-react-native/icons/trash";
 import { useTranslation } from "react-i18next";
 
 import { useDeletePasskeyMutation } from "../../api/passkeys";
-import { useToast } from "../../context/ToastContext";
 import useConfirm from "../../hooks/useConfirm";
+import useErrorToast from "../../hooks/useErrorToast";
 import useFormat from "../../hooks/useFormat";
-import { getErrorMessage } from "../../i18n/errorMessages";
 import IconButton from "../ui/IconButton";
 import Row from "../ui/Row";
 
@@ -17,7 +15,7 @@ export default function PasskeyRow({ passkey }) {
   const { t } = useTranslation("settings");
   const { formatDate } = useFormat();
   const confirm = useConfirm();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const [deletePasskey, request] = useDeletePasskeyMutation();
   const createdDate = formatDate(passkey.created_at);
   const lastUse = passkey.last_used_at
@@ -28,7 +26,7 @@ export default function PasskeyRow({ passkey }) {
     const question = { icon: Trash, destructive: true, ...t("passkeys.removeDialog", { returnObjects: true }) };
     if (!(await confirm(question))) return;
     const { error } = await deletePasskey({ id: passkey.id });
-    if (error) showToast({ icon: CircleAlert, message: getErrorMessage(error) });
+    if (error) showErrorToast(error);
   }
 
   return (
