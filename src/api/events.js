@@ -2,7 +2,7 @@ import { defineCursorList } from "./cursorList";
 import { generatedApi } from "./generated/endpoints";
 import { definePostList } from "./postList";
 
-export const eventsApi = generatedApi
+const eventsApi = generatedApi
   .enhanceEndpoints({
     endpoints: {
       getEvent: { providesTags: ["Events"] },

@@ -3,7 +3,7 @@ import { generatedApi } from "./generated/endpoints";
 
 const LIST_OPTIONS = { providesTags: ["Moderation"], keepUnusedDataFor: 0 };
 
-export const moderationApi = generatedApi
+const moderationApi = generatedApi
   .enhanceEndpoints({
     endpoints: {
       createModerationAction: { invalidatesTags: ["Moderation", "PostList", "Post", "Comments"] },

@@ -17,10 +17,10 @@ export default function useModerationAction(target) {
   const [createAction, { isLoading, originalArgs }] = useCreateModerationActionMutation();
 
   async function applyAction(action) {
-    const wording = ACCOUNT_ACTIONS.includes(action) && !target.author ? `${action}_anonymous` : action;
+    const confirmationKey = ACCOUNT_ACTIONS.includes(action) && !target.author ? `${action}_anonymous` : action;
     const isConfirmed = await confirm({
-      title: t(`confirmations.${wording}.title`, { handle: target.author?.handle }),
-      message: t(`confirmations.${wording}.message`),
+      title: t(`confirmations.${confirmationKey}.title`, { handle: target.author?.handle }),
+      message: t(`confirmations.${confirmationKey}.message`),
       confirmLabel: t(`actions.${action}`),
       destructive: action === "ban",
     });

@@ -29,7 +29,7 @@ import { SPACING } from "../theme/tokens";
 
 /** Returns a heading row and the notification rows for each section that has any. */
 function buildRows(notifications) {
-  // A newer server may send a type that this version of the app cannot word.
+  // A newer server may send a type that this version of the app has no translation for.
   const knownNotifications = notifications.filter(({ type }) => type in NOTIFICATION_TYPES);
   const sections = {
     today: knownNotifications.filter((notification) => isToday(notification.created_at)),

@@ -45,16 +45,16 @@ function storeChangedPages(_action, { dispatch, getOriginalState, getState }) {
 }
 
 /** The New feed lists every visible post, so one that a refresh drops from it was deleted, hidden or banned. */
-function removeWithdrawnPosts(_action, { dispatch, getOriginalState, getState }) {
+function removeUnlistedPosts(_action, { dispatch, getOriginalState, getState }) {
   const previousPage = selectFirstPage(getOriginalState(), "listNewFeed");
   const page = selectFirstPage(getState(), "listNewFeed");
   if (!previousPage || previousPage === page) return;
 
   const pageEndTime = page.next_cursor ? Date.parse(page.items.at(-1)?.created_at) : -Infinity;
   for (const { id, created_at, is_own } of previousPage.items) {
-    const isWithdrawn = Date.parse(created_at) > pageEndTime && !page.items.some((post) => post.id === id);
+    const isUnlisted = Date.parse(created_at) > pageEndTime && !page.items.some((post) => post.id === id);
     // An author still sees their own hidden post on their profile.
-    if (isWithdrawn && !is_own) dispatch(removeCachedPost(id));
+    if (isUnlisted && !is_own) dispatch(removeCachedPost(id));
   }
 }
 
@@ -63,7 +63,7 @@ export function addFeedCacheListeners(startListening) {
     predicate: (_action, state, previousState) => state.api.queries !== previousState.api.queries,
     effect: storeChangedPages,
   });
-  startListening({ matcher: feedsApi.endpoints.listNewFeed.matchFulfilled, effect: removeWithdrawnPosts });
+  startListening({ matcher: feedsApi.endpoints.listNewFeed.matchFulfilled, effect: removeUnlistedPosts });
 }
 
 export function restoreCachedFeeds() {

@@ -1,4 +1,4 @@
-export const STORE_PRODUCTS = [
+const STORE_PRODUCTS = [
   { id: "premium_monthly", displayPrice: "$3.99", price: 3.99, currencyCode: "USD" },
   { id: "premium_6_months", displayPrice: "$17.99", price: 17.99, currencyCode: "USD" },
   { id: "premium_12_months", displayPrice: "$29.99", price: 29.99, currencyCode: "USD" },

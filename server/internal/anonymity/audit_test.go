@@ -20,7 +20,7 @@ func assertSameObservations(t *testing.T, expected, actual observations) {
 }
 
 // Without this, the other tests could pass because the audit never saw the story.
-func TestAuditReadsTheStoryWhereverItAppears(t *testing.T) {
+func TestAuditReadsThePostWhereverItAppears(t *testing.T) {
 	s := newScenario(t)
 
 	observed := s.observe(t)
@@ -46,7 +46,7 @@ func TestOnlyTheAuthorsOwnProfileNamesTheAuthor(t *testing.T) {
 	}
 }
 
-func TestNoReadAboutTheAuthorShowsTheStory(t *testing.T) {
+func TestNoReadAboutTheAuthorShowsThePost(t *testing.T) {
 	s := newScenario(t)
 	authorPath := "/users/" + s.author.ID.String()
 
@@ -55,7 +55,7 @@ func TestNoReadAboutTheAuthorShowsTheStory(t *testing.T) {
 	for _, viewer := range []string{"reader", "moderator"} {
 		for _, target := range []string{authorPath, authorPath + "/posts", "/feeds/following", "/search/posts?q=" + s.author.Handle} {
 			require.Contains(t, observed, viewer+" GET "+target)
-			for _, identifier := range s.listStoryIdentifiers() {
+			for _, identifier := range s.listPostIdentifiers() {
 				assert.NotContains(t, observed[viewer+" GET "+target], identifier, target)
 			}
 		}
@@ -74,10 +74,10 @@ func TestSocketMessagesDoNotNameTheAuthor(t *testing.T) {
 }
 
 // This covers indirect links: counts, order, cursors, headers and errors.
-func TestEveryReadIsTheSameWhoeverWroteTheStory(t *testing.T) {
+func TestEveryReadIsTheSameWhoeverWroteThePost(t *testing.T) {
 	s := newScenario(t)
 	s.author.CreatePost("A named story")
-	stranger := s.NewMember("stranger")
+	otherMember := s.NewMember("otherMember")
 	expected := s.observe(t)
 
 	for _, statement := range []string{
@@ -87,7 +87,7 @@ func TestEveryReadIsTheSameWhoeverWroteTheStory(t *testing.T) {
 		"UPDATE anonymous_bans SET user_id = ?",
 		"UPDATE moderation_actions SET author_id = ? WHERE is_anonymous",
 	} {
-		s.Exec(statement, stranger.ID)
+		s.Exec(statement, otherMember.ID)
 	}
 
 	assertSameObservations(t, expected, s.observe(t))
@@ -124,7 +124,7 @@ func TestBanningTheAuthorChangesOnlyReadsAboutMembers(t *testing.T) {
 	assertSameObservations(t, expected, s.observe(t).without(readsAboutMembers...))
 }
 
-func TestBanningTheAuthorLeavesTheHistoryOfTheStory(t *testing.T) {
+func TestBanningTheAuthorLeavesTheHistoryOfThePost(t *testing.T) {
 	s := newScenario(t)
 	expected := s.moderator.ListHistory()
 
@@ -134,7 +134,7 @@ func TestBanningTheAuthorLeavesTheHistoryOfTheStory(t *testing.T) {
 	assert.Equal(t, expected, s.moderator.ListHistory()[2:])
 }
 
-func TestBanningTheStoryLeavesTheAuthorsProfile(t *testing.T) {
+func TestBanningThePostLeavesTheAuthorsProfile(t *testing.T) {
 	s := newScenario(t)
 	s.author.CreatePost("A named story")
 	authorPath := "/users/" + s.author.ID.String()
@@ -146,7 +146,7 @@ func TestBanningTheStoryLeavesTheAuthorsProfile(t *testing.T) {
 	assert.Equal(t, posts.Body, s.moderator.Get(authorPath+"/posts").RequireSuccess().Body)
 }
 
-func TestWritesToTheStorySucceedWhateverHappensToItsAuthor(t *testing.T) {
+func TestWritesToThePostSucceedWhateverHappensToItsAuthor(t *testing.T) {
 	for name, change := range map[string]func(scenario){
 		"reader mutes author": func(s scenario) { s.reader.Mute(s.author) },
 		"author mutes reader": func(s scenario) { s.author.Mute(s.reader) },

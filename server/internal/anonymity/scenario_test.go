@@ -47,12 +47,12 @@ func newScenario(t *testing.T) scenario {
 		Title: "Event", Hashtag: "event", Category: api.CategoryMutual, StartsAt: time.Now().Add(-time.Hour), EndsAt: time.Now().Add(time.Hour),
 	}))
 
-	s.publishStory()
-	s.moderateStory()
+	s.publishPost()
+	s.moderatePost()
 	return s
 }
 
-func (s *scenario) publishStory() {
+func (s *scenario) publishPost() {
 	sockets := []*apptest.Socket{s.reader.OpenSocket(), s.moderator.OpenSocket()}
 	photo := s.author.UploadImage(api.MediaPurposePost)
 	s.story = s.author.CreateAnonymousPost(storyText, apptest.Object{"image_urls": []string{photo.URL}, "event_id": s.event.ID})
@@ -69,7 +69,7 @@ func (s *scenario) publishStory() {
 	}
 }
 
-func (s *scenario) moderateStory() {
+func (s *scenario) moderatePost() {
 	for targetType, targetID := range map[api.TargetType]uuid.UUID{api.TargetTypePost: s.story.ID, api.TargetTypeComment: s.comment.ID} {
 		s.moderator.Moderate(api.ModerationActionHide, targetType, targetID)
 		s.moderator.Moderate(api.ModerationActionRestore, targetType, targetID)
@@ -84,7 +84,7 @@ func (s scenario) listAuthorIdentifiers() []string {
 	return []string{s.author.ID.String(), s.author.Handle, s.author.DisplayName, s.avatar.URL, s.avatar.ThumbnailURL}
 }
 
-// listStoryIdentifiers returns the strings by which someone could recognize the anonymous content.
-func (s scenario) listStoryIdentifiers() []string {
+// listPostIdentifiers returns the strings by which someone could recognize the anonymous content.
+func (s scenario) listPostIdentifiers() []string {
 	return []string{s.story.ID.String(), s.bannedStory.ID.String(), s.comment.ID.String(), s.story.Images[0].URL, storyText, commentText}
 }

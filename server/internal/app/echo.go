@@ -28,7 +28,7 @@ func newEcho(cfg config.Config, logger *slog.Logger) *echo.Echo {
 	return e
 }
 
-// newIPExtractor believes X-Forwarded-For only as far as trustedProxies wrote it.
+// newIPExtractor trusts only the X-Forwarded-For entries that trustedProxies appended.
 func newIPExtractor(trustedProxies []netip.Prefix) echo.IPExtractor {
 	options := []echo.TrustOption{echo.TrustLoopback(false), echo.TrustLinkLocal(false), echo.TrustPrivateNet(false)}
 	for _, prefix := range trustedProxies {

@@ -30,7 +30,7 @@ const bindSQL = `
 		OR NOT (purchases.is_active AND purchases.expires_at > now())
 		OR (SELECT status FROM users WHERE id = purchases.user_id) = 'deleted'`
 
-// purchaseStatus is a store's answer about one subscription. checkedAt is when the question was sent.
+// purchaseStatus is a store's response for one subscription. checkedAt is when the request was sent.
 type purchaseStatus struct {
 	Subscription
 	platform       api.Platform

@@ -41,7 +41,7 @@ func (h *Handler) CreatePost(ctx context.Context, request api.CreatePostRequestO
 		if err := posting.LockAuthor(tx, post.AuthorID); err != nil {
 			return err
 		}
-		if isRepeated, err := checkRepetition(tx, post); err != nil || isRepeated {
+		if isRetry, err := checkRetry(tx, post); err != nil || isRetry {
 			return err
 		}
 		if err := checkPublishable(tx, post); err != nil {
@@ -56,8 +56,8 @@ func (h *Handler) CreatePost(ctx context.Context, request api.CreatePostRequestO
 	return api.CreatePost201JSONResponse(created), err
 }
 
-// checkRepetition reports whether the author has already stored a post with this id.
-func checkRepetition(tx *gorm.DB, post model.Post) (bool, error) {
+// checkRetry reports whether the author has already stored a post with this id.
+func checkRetry(tx *gorm.DB, post model.Post) (bool, error) {
 	var stored model.Post
 	result := tx.Select("author_id").Find(&stored, "id = ?", post.ID)
 	if result.RowsAffected > 0 && stored.AuthorID != post.AuthorID {
@@ -88,7 +88,7 @@ func insertPost(tx *gorm.DB, post model.Post, imageURLs *api.ImageURLs) error {
 		}
 	}
 	err := tx.Create(&post).Error
-	if database.IsUniqueViolation(err) { // Another member stored the same id after checkRepetition.
+	if database.IsUniqueViolation(err) { // Another member stored the same id after checkRetry.
 		return errIDConflict
 	}
 	if err != nil {

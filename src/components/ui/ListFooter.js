@@ -21,7 +21,7 @@ export default function ListFooter({ query }) {
           <AppText variant="footnote" color="textMuted">
             {t("states.nextPageFailed")}
           </AppText>
-          <TextButton label={t("loadMore")} onPress={() => query.fetchNextPage()} />
+          <TextButton label={t("retryNextPage")} onPress={() => query.fetchNextPage()} />
         </>
       ) : (
         <ActivityIndicator aria-label={t("loading")} color={spinnerColor} />

@@ -3,8 +3,8 @@ import { Text } from "react-native";
 import { useColor } from "../../context/ThemeContext";
 import AppText from "./AppText";
 
-export default function Wordmark({ size = 26, color = "text", accentColor = "accent" }) {
-  const letterColor = useColor(accentColor);
+export default function Wordmark({ size = 26, color = "text" }) {
+  const letterColor = useColor("accent");
   return (
     <AppText
       aria-label="Koyoi"
