@@ -36,7 +36,7 @@ export default {
     changeBanner: "バナーを変更",
     removeBanner: "バナーを削除",
     endsTooEarly: "終了は開始より後の日時にしてください。",
-    notice: "開始時に、すべてのメンバーへ一度だけお知らせが届きます。",
+    notice: "開始時に、すべてのユーザーへ一度だけお知らせが届きます。",
     saved: "イベントを保存しました",
   },
 };

@@ -14,7 +14,7 @@ export default {
     title: { post: "この投稿を通報", comment: "このコメントを通報", user: "このユーザーを通報" },
     privacy: "通報した人は相手に知らされません。",
     hints: {
-      spam: "宣伝、勧誘、同じ内容のくり返し",
+      spam: "宣伝、勧誘、同じ内容の繰り返し",
       harassment: "悪口、脅し、差別的な表現",
       sexual: "露骨な文章や写真、その要求",
       personal_info: "誰のことか特定できる内容",
@@ -43,7 +43,7 @@ export default {
   actions: { dismiss: "却下", hide: "非表示", ban: "利用停止", restore: "再表示", unban: "停止を解除" },
   confirmations: {
     dismiss: { title: "通報を却下しますか？", message: "通報で非表示になっていた内容は、再び表示されます。" },
-    hide: { title: "非表示にしますか？", message: "ほかのメンバーから見えなくなります。履歴から取り消せます。" },
+    hide: { title: "非表示にしますか？", message: "ほかのユーザーから見えなくなります。履歴から取り消せます。" },
     ban: {
       title: "@{{handle}} を利用停止にしますか？",
       message: "すぐにログアウトされ、名前つきの投稿とコメントがすべて非表示になります。履歴から取り消せます。",
@@ -52,7 +52,7 @@ export default {
       title: "匿名投稿を停止しますか？",
       message: "この内容は非表示になり、投稿者は匿名で投稿できなくなります。誰なのかは明かされません。",
     },
-    restore: { title: "再表示しますか？", message: "メンバーから再び見えるようになります。" },
+    restore: { title: "再表示しますか？", message: "ユーザーから再び見えるようになります。" },
     unban: { title: "@{{handle}} の停止を解除しますか？", message: "再びログインでき、投稿も表示されます。" },
     unban_anonymous: {
       title: "この停止を解除しますか？",

@@ -2,12 +2,12 @@ export default {
   title: "お知らせ",
   openPreferences: "通知の設定",
   unread: "未読",
-  sections: { today: "今日", earlier: "これまで" },
+  sections: { today: "今日", earlier: "それ以前" },
   predicates: {
     like: "さんがいいねしました",
     comment: "さんがコメントしました",
     follow: "さんにフォローされました",
-    event: "がはじまりました",
+    event: "が始まりました",
   },
   empty: {
     title: "お知らせはまだありません",

@@ -4,7 +4,7 @@ export default {
     tagline: "知り合いには話せない恋バナを、\n今宵ここで。",
     promise: "本名・連絡先・位置情報は不要",
     age: "17歳以上です",
-    ageRequired: "Koyoiは17歳以上の方が対象です。年齢を確認してください。",
+    ageRequired: "Koyoiは17歳以上の方が対象です。「17歳以上です」にチェックを入れてください。",
     email: "メールで続ける",
     passkey: "パスキーでログイン",
     consent: "続けると、<terms>利用規約</terms>と<privacy>プライバシーポリシー</privacy>に同意したものとみなされます。",
@@ -14,7 +14,7 @@ export default {
     title: "メールアドレスを入力",
     subtitle: "6桁のコードをお送りします。\nパスワードは不要です。",
     label: "メールアドレス",
-    privacy: "アドレスが公開されたり、検索に使われたりすることはありません。メールにアプリの内容は書かれません。",
+    privacy: "アドレスが公開されたり、検索に使われたりすることはありません。メールにアプリの内容は記載されません。",
     submit: "コードを送信",
   },
   code: {
@@ -32,8 +32,8 @@ export default {
     handle: "ユーザーID",
     handleHint: "英数字と _ で3〜20文字。あとから変更はできません。",
     handleAvailable: "このユーザーIDは使えます。",
-    displayName: "表示名",
-    interests: "読みたいジャンルは？",
+    displayName: "ペンネーム",
+    interests: "読みたいカテゴリは？",
     submit: "はじめる",
   },
 };

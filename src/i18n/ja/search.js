@@ -9,7 +9,7 @@ export default {
   introTitle: "似ている恋を探してみよう",
   introMessage: "キーワード、ペンネーム、ユーザーIDで検索できます。",
   nothingFound: "見つかりませんでした",
-  nothingFoundPosts: "短いことばや別のことばでお試しください。",
+  nothingFoundPosts: "キーワードを短くするか、別のキーワードでお試しください。",
   nothingFoundUsers: "ユーザーIDかペンネームの先頭の文字でお試しください。",
   recent: "最近の検索",
   recentNote: "検索履歴はこの端末にだけ保存されます。",
