@@ -46,6 +46,8 @@ function defineNativeProject(platform) {
 
 module.exports = {
   testTimeout: 30_000,
+  // Each screen test file loads the whole app, and Node does not free those modules.
+  workerIdleMemoryLimit: "1500MB",
   projects: [
     { ...sharedOptions, displayName: "logic", preset: "jest-expo/node", testPathIgnorePatterns: [NATIVE_DIRECTORIES] },
     defineNativeProject("ios"),

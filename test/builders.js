@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
 
+import { addDays } from "date-fns/addDays";
+
 const CREATED_AT = "2027-01-01T12:00:00Z";
 
 /** @returns {import("../src/api/generated/types").Author} */
@@ -49,6 +51,37 @@ export function buildPost(fields) {
     is_own: false,
     created_at: CREATED_AT,
     edited_at: null,
+    ...fields,
+  };
+}
+
+/** @returns {import("../src/api/generated/types").Comment} */
+export function buildComment(fields) {
+  return {
+    id: randomUUID(),
+    post_id: randomUUID(),
+    author: buildAuthor(),
+    body: "Send exactly what you wrote here.",
+    state: "visible",
+    is_post_author: false,
+    is_own: false,
+    created_at: "2027-01-01T13:00:00Z",
+    ...fields,
+  };
+}
+
+/** @returns {import("../src/api/generated/types").Event} */
+export function buildEvent(fields) {
+  return {
+    id: randomUUID(),
+    title: "Winter confessions",
+    description: "Tell us what you finally said.",
+    banner_url: null,
+    hashtag: "WinterConfessions",
+    category: "one_sided",
+    status: "active",
+    starts_at: addDays(new Date(), -1).toISOString(),
+    ends_at: addDays(new Date(), 6).toISOString(),
     ...fields,
   };
 }

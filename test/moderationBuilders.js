@@ -1,26 +1,8 @@
 import { randomUUID } from "node:crypto";
 
-import { addDays } from "date-fns/addDays";
-
 import { buildAuthor, buildMe } from "./builders";
 
 export const buildModerator = () => buildMe({ role: "moderator" });
-
-/** @returns {import("../src/api/generated/types").Event} */
-export function buildEvent(fields) {
-  return {
-    id: randomUUID(),
-    title: "Winter confessions",
-    description: "Tell us what you finally said.",
-    banner_url: null,
-    hashtag: "WinterConfessions",
-    category: "one_sided",
-    status: "active",
-    starts_at: addDays(new Date(), -1).toISOString(),
-    ends_at: addDays(new Date(), 6).toISOString(),
-    ...fields,
-  };
-}
 
 /** @returns {import("../src/api/generated/types").ReportedTarget} */
 export function buildReportedTarget(fields) {

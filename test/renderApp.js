@@ -3,6 +3,7 @@ import { AppState } from "react-native";
 import { Provider } from "react-redux";
 
 import App from "../App";
+import { baseApi } from "../src/api/baseApi";
 import { navigationRef } from "../src/navigation/navigationRef";
 import { prepareDevice } from "./prepareDevice";
 
@@ -24,12 +25,18 @@ export function changeAppState(appState) {
   return act(async () => listeners.forEach(([, listener]) => listener(appState)));
 }
 
+const launchedStores = [];
+
+// The query cache's expiry timers would keep the process, and every rendered app, alive.
+afterEach(() => launchedStores.splice(0).forEach((store) => store.dispatch(baseApi.util.resetApiState())));
+
 async function launchApp(services, route) {
   render(<App services={services} />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
   if (route) await navigate(...route);
 
   const store = getStore();
+  launchedStores.push(store);
   async function restart(nextRoute) {
     screen.unmount();
     await store.close();

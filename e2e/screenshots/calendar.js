@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { createMember } from "../support/api";
+import { createMember, getDemoMember } from "../support/api";
+import { pickPhotos } from "../support/compose";
 import { API_URL } from "../support/environment";
 import { setOffline } from "../support/fixtures";
 import { failRequests, scene, stallRequests } from "../support/scenes";
@@ -15,14 +16,13 @@ async function openCalendar({ openApp, t }, member, options) {
 async function attachPhoto(page, t) {
   const artwork = await fetch(`${API_URL}/media/background-fireworks.jpg`);
   const buffer = Buffer.from(await artwork.arrayBuffer());
-  const fileChooser = page.waitForEvent("filechooser");
-  await pressButton(page, t("calendar:editor.addPhoto"));
-  await (await fileChooser).setFiles({ name: "photo.jpg", mimeType: "image/jpeg", buffer });
+  const addButton = page.getByRole("button", { name: t("calendar:editor.addPhoto"), exact: true });
+  await pickPhotos(page, addButton, { name: "photo.jpg", mimeType: "image/jpeg", buffer });
   await page.getByRole("button", { name: t("calendar:editor.removePhoto") }).waitFor();
 }
 
 scene("calendar", async ({ openApp, capture, t }) => {
-  const page = await openCalendar({ openApp, t }, await createMember({ handle: "koyoi_demo" }));
+  const page = await openCalendar({ openApp, t }, await getDemoMember());
   const countdown = page.getByRole("button", { name: t("calendar:countdown.elapsedUnit", { count: 2 }) }).first();
   await countdown.waitFor();
   await capture(page, "calendar");

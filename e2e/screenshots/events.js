@@ -1,4 +1,4 @@
-import { createMember } from "../support/api";
+import { getDemoMember } from "../support/api";
 import { setOffline } from "../support/fixtures";
 import { failRequests, scene, stallRequests, stubRequests } from "../support/scenes";
 
@@ -11,7 +11,7 @@ const LIST_STATES = {
 };
 
 async function openEvents({ openApp, t }, beforeLoad) {
-  const page = await openApp(await createMember({ handle: "koyoi_demo" }), { beforeLoad });
+  const page = await openApp(await getDemoMember(), { beforeLoad });
   await page.getByRole("button", { name: t("navigation.Events"), exact: true }).click();
   return page;
 }

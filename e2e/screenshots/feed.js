@@ -1,8 +1,7 @@
-import { createMember } from "../support/api";
+import { createMember, getDemoMember } from "../support/api";
 import { setOffline } from "../support/fixtures";
 import { failRequests, scene, stallRequests, stubRequests } from "../support/scenes";
 
-const getDemoMember = () => createMember({ handle: "koyoi_demo" });
 const openTab = (page, name) => page.getByRole("tab", { name, exact: true }).click();
 const pressButton = (scope, name) => scope.getByRole("button", { name }).first().click();
 const waitForCard = (page) => page.getByRole("article").first().waitFor();

@@ -1,4 +1,4 @@
-import { createMember } from "../support/api";
+import { createMember, getDemoMember } from "../support/api";
 import { failRequests, scene, stallRequests, stubRequests } from "../support/scenes";
 
 const QUEUE_PATH = "/moderation/reports";
@@ -48,7 +48,7 @@ for (const [state, beforeLoad] of Object.entries(QUEUE_STATES)) {
 }
 
 scene("report", async ({ openApp, capture, t }) => {
-  const page = await openApp(await createMember({ handle: "koyoi_demo" }));
+  const page = await openApp(await getDemoMember());
   await pressButton(page, t("post:card.menu"));
   await pressButton(page, t("post:menu.report"));
   await page.getByRole("radio", { name: t("moderation:reasons.personal_info") }).click();

@@ -1,4 +1,4 @@
-import { createMember } from "../support/api";
+import { createMember, getDemoMember } from "../support/api";
 import { setOffline } from "../support/fixtures";
 import { failRequests, scene, stallRequests, stubRequests } from "../support/scenes";
 
@@ -16,7 +16,7 @@ async function openNotifications({ openApp, t }, member, { permission = "granted
 }
 
 scene("notifications", async ({ openApp, capture, t }) => {
-  const page = await openNotifications({ openApp, t }, await createMember({ handle: "koyoi_demo" }));
+  const page = await openNotifications({ openApp, t }, await getDemoMember());
   await capture(page, "notifications");
 
   await setOffline(page, true);
@@ -24,7 +24,7 @@ scene("notifications", async ({ openApp, capture, t }) => {
 });
 
 scene("notifications denied", async ({ openApp, capture, t }) => {
-  const member = await createMember({ handle: "koyoi_demo" });
+  const member = await getDemoMember();
   const page = await openNotifications({ openApp, t }, member, { permission: "denied" });
   await capture(page, "notifications-denied");
 

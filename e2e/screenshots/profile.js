@@ -1,4 +1,4 @@
-import { createMember } from "../support/api";
+import { createMember, getDemoMember } from "../support/api";
 import { setOffline } from "../support/fixtures";
 import { failRequests, scene, stallRequests, stubRequests } from "../support/scenes";
 
@@ -33,7 +33,7 @@ async function openFollowedAuthor({ openApp, t, locale }) {
 }
 
 scene("own profile", async ({ openApp, capture, t }) => {
-  const page = await openOwnProfile({ openApp, t }, await createMember({ handle: "koyoi_demo" }));
+  const page = await openOwnProfile({ openApp, t }, await getDemoMember());
   await page.getByRole("article").first().waitFor();
   await capture(page, "profile");
   await setOffline(page, true);

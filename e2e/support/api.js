@@ -51,6 +51,11 @@ export async function createMember({ handle = createUniqueName(), role } = {}) {
   return toMember(await createApiClient().post("/dev/sessions", { handle, role }));
 }
 
+/** The seeded member with follows, notifications and a calendar. Tests share it, so none may change its data. */
+export function getDemoMember() {
+  return createMember({ handle: "koyoi_demo" });
+}
+
 export async function getMailedCode(email) {
   const { code } = await createApiClient().get(`/dev/mail?email=${encodeURIComponent(email)}`);
   return code;

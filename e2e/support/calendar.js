@@ -1,5 +1,7 @@
 import { expect } from "@playwright/test";
 
+import { pickPhotos } from "./compose";
+
 export function openCalendar(page) {
   return page.getByRole("button", { name: "Memory calendar" }).click();
 }
@@ -9,9 +11,7 @@ export async function addEntry(page, title, { photoPath } = {}) {
   await page.getByRole("button", { name: "Add entry" }).click();
   await page.getByRole("textbox", { name: "Title" }).fill(title);
   if (photoPath) {
-    const fileChooser = page.waitForEvent("filechooser");
-    await page.getByRole("button", { name: "Add a photo" }).click();
-    await (await fileChooser).setFiles(photoPath);
+    await pickPhotos(page, page.getByRole("button", { name: "Add a photo" }), photoPath);
     await expect(page.getByRole("button", { name: "Remove photo" })).toBeVisible();
   }
   await saveEntry(page);

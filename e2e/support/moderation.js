@@ -1,6 +1,7 @@
+import { openSettings } from "./account";
+
 export async function openModeration(page) {
-  await page.getByRole("tab", { name: "Profile" }).click();
-  await page.getByRole("button", { name: "Settings" }).click();
+  await openSettings(page);
   await page.getByRole("button", { name: "Moderation" }).click();
 }
 

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { acceptEntry, buildCalendarState, buildEntry, buildRemoteEntry } from "../../test/calendarBuilders";
 import { createFakeNotifications } from "../../test/fakes/notifications";
+import { pressButton, pressControl } from "../../test/press";
 import { renderApp } from "../../test/renderApp";
 import { selectEntries } from "../store/calendar/calendarSlice";
 import { syncCalendar } from "../store/calendar/calendarThunks";
@@ -19,22 +20,15 @@ function renderEditor({ entry, permission } = {}) {
   });
 }
 
-/** Does not wait for the handler's promise, which stays pending while a dialog is open. */
-function press(role, name) {
-  return act(async () => {
-    fireEvent.press(screen.getByRole(role, { name }));
-  });
-}
-
 const typeText = (label, text) => act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 
 async function pickInstant(buttonName, instant) {
-  await press("button", buttonName);
+  await pressButton(buttonName);
   await act(async () => fireEvent(screen.getByTestId("date-picker"), "pick", instant));
 }
 
 async function saveAndGetWrite(api) {
-  await press("button", "Save");
+  await pressButton("Save");
   await waitFor(() => expect(api.getRequests(PUT_ROUTE)).toHaveLength(1));
   return api.getRequests(PUT_ROUTE)[0].body;
 }
@@ -44,27 +38,27 @@ describe("saving", () => {
     const { services, store } = await renderEditor();
     await typeText("Title", "First try");
     services.storage.multiSet.mockRejectedValueOnce(new Error("The disk is full."));
-    await press("button", "Save");
+    await pressButton("Save");
     await screen.findByRole("alert");
 
     await typeText("Title", "Second try");
-    await press("button", "Save");
+    await pressButton("Save");
 
     await waitFor(() => expect(selectEntries(store.getState())).toMatchObject([{ title: "Second try" }]));
   });
 
   test("sends every field of a new entry", async () => {
     const { api } = await renderEditor();
-    await press("radio", "Plan");
+    await pressControl("radio", "Plan");
     await typeText("Title", "　Fan meeting ");
     await typeText("Note", "Row C\r\nSeat 12");
     await pickInstant(/^Date, /, toInstant("2098-03-05"));
-    await press("switch", "All day");
+    await pressControl("switch", "All day");
     await pickInstant(/^Time, /, toInstant(DATE, "18:30"));
-    await press("switch", "Repeat every year");
-    await press("switch", "Remind me");
-    await press("button", /On the day/);
-    await press("button", "3 days before");
+    await pressControl("switch", "Repeat every year");
+    await pressControl("switch", "Remind me");
+    await pressButton(/On the day/);
+    await pressButton("3 days before");
 
     const write = await saveAndGetWrite(api);
 
@@ -86,7 +80,7 @@ describe("saving", () => {
     await typeText("Title", "Fan meeting");
     await pickInstant(/^Date, /, toInstant("2098-03-05"));
 
-    await press("button", "Save");
+    await pressButton("Save");
 
     expect(await screen.findByRole("button", { name: "March 5, 2098, 1 entry", selected: true })).toBeOnTheScreen();
   });
@@ -105,7 +99,7 @@ describe("saving", () => {
     const { store } = await renderEditor();
     await typeText("Title", title);
 
-    await press("button", "Save");
+    await pressButton("Save");
 
     expect(await screen.findByRole("alert")).toBeOnTheScreen();
     expect(selectEntries(store.getState())).toEqual([]);
@@ -116,7 +110,7 @@ describe("saving", () => {
     await typeText("Title", "Fan meeting");
     jest.spyOn(services.storage, "multiSet").mockRejectedValue(new Error("The disk is full."));
 
-    await press("button", "Save");
+    await pressButton("Save");
 
     expect(await screen.findByText(/^Couldn't save/)).toBeOnTheScreen();
     expect(screen.getByLabelText("Title")).toHaveDisplayValue("Fan meeting");
@@ -127,7 +121,7 @@ describe("the tag", () => {
   test("makes a new anniversary repeat every year", async () => {
     await renderEditor();
 
-    await press("radio", "Anniversary");
+    await pressControl("radio", "Anniversary");
 
     expect(screen.getByRole("switch", { name: "Repeat every year" })).toBeChecked();
   });
@@ -137,7 +131,7 @@ describe("leaving", () => {
   test("closes at once when nothing changed", async () => {
     await renderEditor();
 
-    await press("button", "Close");
+    await pressButton("Close");
 
     expect(screen.queryByLabelText("Title")).not.toBeOnTheScreen();
   });
@@ -146,8 +140,8 @@ describe("leaving", () => {
     await renderEditor();
     await typeText("Note", "Half a thought");
 
-    await press("button", "Close");
-    await press("button", "Keep editing");
+    await pressButton("Close");
+    await pressButton("Keep editing");
 
     expect(await screen.findByLabelText("Note")).toHaveDisplayValue("Half a thought");
   });
@@ -157,8 +151,8 @@ describe("deleting", () => {
   test("deletes the entry after a confirmation", async () => {
     const { api } = await renderEditor({ entry: buildEntry({ date: DATE, version: 4 }) });
 
-    await press("button", "Delete entry");
-    await press("button", "Delete");
+    await pressButton("Delete entry");
+    await pressButton("Delete");
 
     await waitFor(() =>
       expect(api.getRequests("DELETE /calendar/entries/:id")).toMatchObject([{ query: { base_version: "4" } }]),
@@ -172,8 +166,8 @@ describe("deleting", () => {
     api.on("GET /calendar/entries", { items, has_more: false });
     await act(() => store.dispatch(syncCalendar()));
 
-    await press("button", "Delete entry");
-    await press("button", "Delete");
+    await pressButton("Delete entry");
+    await pressButton("Delete");
 
     expect(await screen.findByText(/just edited on another device/)).toBeOnTheScreen();
     expect(selectEntries(store.getState())).toMatchObject([{ title: "Edited elsewhere" }]);
@@ -184,7 +178,7 @@ describe("the photo", () => {
   test("is uploaded as a private calendar photo", async () => {
     const { api } = await renderEditor();
     await typeText("Title", "Aquarium");
-    await press("button", "Add a photo");
+    await pressButton("Add a photo");
 
     const write = await saveAndGetWrite(api);
 
@@ -195,7 +189,7 @@ describe("the photo", () => {
   test("stays on the phone after saving", async () => {
     const { api, services } = await renderEditor();
     await typeText("Title", "Aquarium");
-    await press("button", "Add a photo");
+    await pressButton("Add a photo");
 
     await saveAndGetWrite(api);
 
@@ -204,10 +198,10 @@ describe("the photo", () => {
 
   test("is removed from the phone when the form is discarded", async () => {
     const { services } = await renderEditor();
-    await press("button", "Add a photo");
+    await pressButton("Add a photo");
 
-    await press("button", "Close");
-    await press("button", "Discard");
+    await pressButton("Close");
+    await pressButton("Discard");
 
     await waitFor(() => expect(services.photoFiles.paths.size).toBe(0));
   });
@@ -235,7 +229,7 @@ describe("the reminder", () => {
   test("explains notifications before the system prompt", async () => {
     const { services } = await renderEditor({ permission: "undetermined" });
 
-    await press("switch", "Remind me");
+    await pressControl("switch", "Remind me");
 
     expect(screen.getByText("Don't miss a moment")).toBeOnTheScreen();
     expect(services.notifications.requestPermission).not.toHaveBeenCalled();
@@ -244,7 +238,7 @@ describe("the reminder", () => {
   test("warns when its time has passed", async () => {
     await renderEditor({ entry: buildEntry({ date: "2021-02-14" }) });
 
-    await press("switch", "Remind me");
+    await pressControl("switch", "Remind me");
 
     expect(screen.getByText(/This time has already passed/)).toBeOnTheScreen();
   });

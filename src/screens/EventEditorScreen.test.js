@@ -1,7 +1,8 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { buildEvent } from "../../test/builders";
 import { dropConnection } from "../../test/fakeApi";
-import { buildEvent, buildModerator } from "../../test/moderationBuilders";
+import { buildModerator } from "../../test/moderationBuilders";
 import { renderApp } from "../../test/renderApp";
 
 function renderEditor({ event, routes }) {

@@ -1,8 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildPost } from "../../test/builders";
+import { buildEvent, buildPost } from "../../test/builders";
 import { buildPage, refuse } from "../../test/fakeApi";
-import { buildEvent } from "../../test/moderationBuilders";
 import { renderApp } from "../../test/renderApp";
 
 function renderEvent(eventReply, posts = []) {

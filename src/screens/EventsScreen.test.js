@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
+import { buildEvent } from "../../test/builders";
 import { buildPage } from "../../test/fakeApi";
-import { buildEvent } from "../../test/moderationBuilders";
 import { renderApp } from "../../test/renderApp";
 
 test("lists active events before past ones", async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { buildPage, refuse } from "../../test/fakeApi";
 import {
@@ -7,6 +7,7 @@ import {
   buildQueuePage,
   buildReportedTarget,
 } from "../../test/moderationBuilders";
+import { pressButton } from "../../test/press";
 import { renderApp } from "../../test/renderApp";
 import { TAB_ROLE } from "../components/ui/Touchable";
 
@@ -22,10 +23,6 @@ function renderModeration({ targets = [], records = [], actionReply = null }) {
       [ACTION_ROUTE]: actionReply,
     },
   });
-}
-
-async function pressButton(name) {
-  await fireEventAsync.press(await screen.findByRole("button", { name }));
 }
 
 async function confirmDialog(title, buttonName) {

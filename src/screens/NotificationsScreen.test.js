@@ -1,8 +1,9 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { buildPage, refuse } from "../../test/fakeApi";
 import { createFakeNotifications } from "../../test/fakes/notifications";
 import { leaveAndReturn } from "../../test/appState";
 import { buildNotification } from "../../test/notificationBuilders";
+import { pressButton } from "../../test/press";
 import { renderApp } from "../../test/renderApp";
 import { navigationRef } from "../navigation/navigationRef";
 
@@ -12,11 +13,6 @@ function renderNotifications({ items = [], permission, routes } = {}) {
     routes: { "GET /notifications": buildPage(items), "POST /notifications/read": null, ...routes },
     services: { notifications: createFakeNotifications({ permission }) },
   });
-}
-
-async function pressButton(name) {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => fireEvent.press(button));
 }
 
 describe("the list", () => {

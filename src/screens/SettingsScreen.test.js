@@ -3,15 +3,12 @@ import { fireEvent, fireEventAsync, screen, waitFor } from "@testing-library/rea
 import { buildMe } from "../../test/builders";
 import { refuse } from "../../test/fakeApi";
 import { TEST_TOKEN } from "../../test/prepareDevice";
+import { pressButton } from "../../test/press";
 import { renderApp } from "../../test/renderApp";
 import { PALETTES } from "../theme/tokens";
 
 function renderSettings(options) {
   return renderApp({ route: ["Settings"], ...options });
-}
-
-async function pressButton(name) {
-  await fireEventAsync.press(await screen.findByRole("button", { name }));
 }
 
 // An awaited press would wait for the dialog's answer.

@@ -1,5 +1,6 @@
 import { fireEvent, fireEventAsync, screen } from "@testing-library/react-native";
 
+import { leaveAndReturn } from "../../../test/appState";
 import { buildPost } from "../../../test/builders";
 import { changeAppState, navigate, renderApp } from "../../../test/renderApp";
 
@@ -11,11 +12,6 @@ async function renderWithLock({ isVerified, ...options }) {
   const state = { preferences: { isAppLockEnabled: true } };
   const app = await renderApp({ state, services: { localAuthentication }, ...options });
   return { ...app, ...localAuthentication };
-}
-
-async function leaveAndReturn() {
-  await changeAppState("background");
-  await changeAppState("active");
 }
 
 describe("with the lock off", () => {

@@ -1,7 +1,6 @@
 import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 
-import { buildComment } from "../../../test/buildComment";
-import { buildPost } from "../../../test/builders";
+import { buildComment, buildPost } from "../../../test/builders";
 import { dropConnection, refuse } from "../../../test/fakeApi";
 import { renderPostDetail } from "../../../test/renderPost";
 
