@@ -1,4 +1,4 @@
-// Builds what ships, and fails when it is too large or holds code from a dev/ directory.
+// Builds what ships, and fails when it is too large, lacks the billing module or holds code from a dev/ directory.
 import assert from "node:assert/strict";
 import { execFileSync } from "node:child_process";
 import { readFileSync, statSync } from "node:fs";
@@ -45,8 +45,18 @@ function checkServer() {
   console.log(`cmd/server: ${packages.length} packages, none from dev/`);
 }
 
+function checkBillingModule(platform) {
+  const output = execFileSync("npx", ["expo-modules-autolinking", "resolve", "--platform", platform, "--json"]);
+  const moduleNames = JSON.parse(output).modules.map((module) => module.packageName);
+
+  assert.ok(moduleNames.includes("store-billing"), `Autolinking does not resolve store-billing for ${platform}`);
+  console.log(`${platform}: store-billing is linked`);
+}
+
 const bundles = exportBundles();
 for (const platform of PLATFORMS) {
   checkBundle(platform, path.join(OUTPUT_DIRECTORY, bundles[platform].bundle));
 }
+checkBillingModule("apple");
+checkBillingModule("android");
 checkServer();
