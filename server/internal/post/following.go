@@ -2,10 +2,8 @@ package post
 
 import (
 	"context"
-	"fmt"
 
 	"koyoi.app/server/internal/api"
-	"koyoi.app/server/internal/pagination"
 	"koyoi.app/server/internal/postpage"
 	"koyoi.app/server/internal/visibility"
 )
@@ -45,10 +43,7 @@ var mergeFolloweePosts = `
 	CROSS JOIN LATERAL (` + selectFolloweePosts + ` ` + postpage.Limit + `) posts
 	` + postpage.NewestFirst + ` ` + postpage.Limit
 
-// coalesce runs the merge only when the scan has not filled the page.
-var followingFeedQuery = postpage.BuildQuery(fmt.Sprintf(
-	"posts.id = ANY (coalesce((SELECT array_agg(id) FROM (%s) scanned HAVING count(*) = %d), ARRAY(%s)))",
-	scanRecentPosts, pagination.QueryLimit, mergeFolloweePosts))
+var followingFeedQuery = postpage.BuildScanQuery(scanRecentPosts, mergeFolloweePosts)
 
 // ListFollowingFeed lists the named posts of the users whom the caller follows.
 func (h *Handler) ListFollowingFeed(

@@ -41,3 +41,11 @@ var columns = `posts.id, posts.category, posts.body, nullif(posts.images, '[]'),
 func BuildQuery(condition string) string {
 	return "SELECT " + columns + " FROM posts " + visibility.PostAuthorJoin + " WHERE " + condition + " " + NewestFirst + " " + Limit
 }
+
+// BuildScanQuery returns the SQL for the posts whose ids scan selects, or those of fallback when scan does not fill a
+// page. Both must apply the visibility rule, NewestFirst and Limit. coalesce runs fallback only when it is needed.
+func BuildScanQuery(scan, fallback string) string {
+	return BuildQuery(fmt.Sprintf(
+		"posts.id = ANY (coalesce((SELECT array_agg(id) FROM (%s) scanned (id) HAVING count(*) = %d), ARRAY(%s)))",
+		scan, pagination.QueryLimit, fallback))
+}

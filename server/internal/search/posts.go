@@ -26,20 +26,27 @@ const candidatesInWeek = `
 		AND (created_at, post_id) < ` + postpage.Cursor + `
 	ORDER BY created_at DESC, post_id DESC`
 
-// matchesInWeek checks the candidates' text and visibility. OFFSET 0 and LIMIT 1 keep the sort below both checks, so
-// that they stop when the page is full.
-var matchesInWeek = `
-	SELECT candidates.post_id, candidates.created_at FROM (` + candidatesInWeek + ` OFFSET 0) candidates
+// recentCandidates fills the page for a term that a fifth of all posts hold, for which a week has too many candidates.
+const recentCandidates = `
+	SELECT post_id, posts.created_at, folded_body FROM posts JOIN post_search ON post_search.post_id = posts.id
+	WHERE posts.state = 'visible' AND ` + postpage.BeforeCursor + ` ` + postpage.NewestFirst + ` LIMIT 120`
+
+var postsQuery = postpage.BuildScanQuery(selectMatches(recentCandidates), `
+	SELECT matches.post_id FROM `+weeks+` CROSS JOIN LATERAL (`+selectMatches(candidatesInWeek)+`) matches
+	ORDER BY weeks.week_index, matches.created_at DESC, matches.post_id DESC `+postpage.Limit)
+
+// selectMatches returns the SQL that checks the candidates' text and visibility. OFFSET 0 and LIMIT 1 keep the sort below
+// both checks, so that they stop when the page is full.
+func selectMatches(candidates string) string {
+	return `
+	SELECT candidates.post_id, candidates.created_at FROM (` + candidates + ` OFFSET 0) candidates
 	CROSS JOIN LATERAL (
 		SELECT FROM posts ` + visibility.PostAuthorJoin + `
 		WHERE posts.id = candidates.post_id AND ` + visibility.PostCondition(postpage.ViewerID) + ` LIMIT 1
 	) visible
 	WHERE candidates.folded_body LIKE ALL (CAST(@patterns AS text[]))
 	ORDER BY candidates.created_at DESC, candidates.post_id DESC ` + postpage.Limit
-
-var postsQuery = postpage.BuildQuery(`posts.id = ANY (ARRAY(
-	SELECT matches.post_id FROM ` + weeks + ` CROSS JOIN LATERAL (` + matchesInWeek + `) matches
-	ORDER BY weeks.week_index, matches.created_at DESC, matches.post_id DESC ` + postpage.Limit + `))`)
+}
 
 var likeEscaper = strings.NewReplacer(`\`, `\\`, `%`, `\%`, `_`, `\_`)
 
