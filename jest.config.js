@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 const NATIVE_DIRECTORIES = "src/(components|context|hooks|navigation|screens|services)/";
 
 const TRANSFORMED_PACKAGES = [
@@ -48,6 +50,7 @@ module.exports = {
   testTimeout: 30_000,
   // Each screen test file loads the whole app, and Node does not free those modules.
   workerIdleMemoryLimit: "1500MB",
+  maxWorkers: Math.min(availableParallelism(), 4),
   projects: [
     { ...sharedOptions, displayName: "logic", preset: "jest-expo/node", testPathIgnorePatterns: [NATIVE_DIRECTORIES] },
     defineNativeProject("ios"),
