@@ -3,7 +3,7 @@ import { pressPost, writeStory } from "../support/compose";
 import { expect, test } from "../support/fixtures";
 
 // Tests share one server, so no other test may post in One-sided.
-test("Category feed: a one-sided post is on top of its category and appears in New", async ({ openApp }) => {
+test("2. Category feed: a one-sided post is on top of its category and appears in New", async ({ openApp }) => {
   const body = createUniqueName("Story");
   const page = await openApp(await createMember());
 

@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { createMember, createUniqueName } from "../support/api";
 import { expect, test } from "../support/fixtures";
 
-test("Mute: the muted member's posts and comments disappear, and their comment is rejected", async ({ openApp }) => {
+test("4. Mute: the muted member's posts and comments disappear, and their comment is rejected", async ({ openApp }) => {
   const [muter, muted] = await Promise.all([createMember(), createMember()]);
   const mutedComment = createUniqueName("Comment");
   const muterPost = await muter.createPost();

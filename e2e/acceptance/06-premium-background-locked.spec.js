@@ -2,7 +2,7 @@ import { createMember } from "../support/api";
 import { writeStory } from "../support/compose";
 import { expect, test } from "../support/fixtures";
 
-test("Premium background locked: tapping one opens Premium and sends no post", async ({ openApp }) => {
+test("6. Premium background locked: tapping one opens Premium and sends no post", async ({ openApp }) => {
   const member = await createMember();
   const page = await openApp(member);
   await writeStory(page, "Under the stars");

@@ -14,7 +14,9 @@ async function returnAndSelectStarlight(page) {
   await expect(page.getByRole("radio", { name: "Starlight", exact: true })).toBeChecked();
 }
 
-test("Purchase: the monthly term unlocks the backgrounds, and Restore unlocks a second device", async ({ openApp }) => {
+test("7. Purchase: the monthly term unlocks the backgrounds, and Restore unlocks a second device", async ({
+  openApp,
+}) => {
   const member = await createMember();
   const firstPage = await openApp(member);
   // The second device never learns the entitlement by itself, so only Restore can unlock it.
