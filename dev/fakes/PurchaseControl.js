@@ -1,6 +1,5 @@
 import { useState, useSyncExternalStore } from "react";
 import { Pressable, StyleSheet, Text } from "react-native";
-import { initialWindowMetrics } from "react-native-safe-area-context";
 
 import { navigationRef } from "../../src/navigation/navigationRef";
 import { PURCHASE_OUTCOMES } from "./storefront";
@@ -30,7 +29,8 @@ export default function PurchaseControl({ storefront }) {
 const styles = StyleSheet.create({
   control: {
     position: "absolute",
-    top: (initialWindowMetrics?.insets.top ?? 0) + 64,
+    // Below the header on any phone, since the control is outside the safe area provider.
+    top: 128,
     right: 8,
     paddingHorizontal: 12,
     paddingVertical: 7,

@@ -22,6 +22,7 @@ export default function ProfileLayout({ userId, name, leading, trailing, header,
         ref={listRef}
         query={postsQuery}
         header={header}
+        isBannerInline
         empty={empty}
         onRefresh={onRefresh}
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET)}

@@ -9,11 +9,11 @@ import Icon from "./Icon";
 import TextButton from "./TextButton";
 
 /** The strip under a header while its screen shows saved content. The caller decides when it is shown. */
-export default function OfflineBanner({ message, icon = WifiOff, onRetry }) {
+export default function OfflineBanner({ message, icon = WifiOff, onRetry, style }) {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   return (
-    <View aria-live="polite" style={styles.banner}>
+    <View aria-live="polite" style={[styles.banner, style]}>
       <Icon icon={icon} size={16} color="premium" />
       <AppText variant="footnote" style={styles.message}>
         {message ?? t("states.offlineBanner")}

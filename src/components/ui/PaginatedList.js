@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { getListItems } from "../../api/cursorList";
 import { useTheme } from "../../context/ThemeContext";
-import { SPACING } from "../../theme/tokens";
+import { RADIUS, SPACING } from "../../theme/tokens";
 import ListFooter from "./ListFooter";
 import ListPlaceholder from "./ListPlaceholder";
 import StaleContentBanner from "./StaleContentBanner";
@@ -21,6 +21,7 @@ const getItemId = (item) => item.id;
  * @param {object} props.query The result of an RTK Query infinite query hook whose pages are `{ items }`.
  * @param {import("react").ReactNode} props.skeleton One placeholder row.
  * @param {import("react").ReactNode} [props.toolbar] Pinned above the rows, whereas `header` scrolls with them.
+ * @param {boolean} [props.isBannerInline] Puts the offline banner below `header`, instead of above the list.
  * @param {string} [props.listKey] Names the list that `query` holds. A change starts again at the top.
  * @param {(items: object[]) => object[]} [props.transformItems] Derives the rows, for example to add section headers.
  * @param {() => unknown} [props.onRefresh] Refreshes the header's data together with the list.
@@ -32,6 +33,7 @@ export default function PaginatedList({
   header,
   toolbar,
   listKey,
+  isBannerInline = false,
   gap = SPACING.md,
   transformItems,
   offlineMessage,
@@ -52,17 +54,31 @@ export default function PaginatedList({
     setIsRefreshing(false);
   }
 
+  const banner = query.currentData ? (
+    <StaleContentBanner
+      query={query}
+      offlineMessage={offlineMessage}
+      onRetry={refreshList}
+      style={isBannerInline && styles.inlineBanner}
+    />
+  ) : null;
+
   return (
     <View style={styles.container}>
-      {query.currentData ? (
-        <StaleContentBanner query={query} offlineMessage={offlineMessage} onRetry={refreshList} />
-      ) : null}
+      {isBannerInline ? null : banner}
       {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
       <FlashList
         key={listKey}
         data={rows}
         keyExtractor={getItemId}
-        ListHeaderComponent={header ? <View>{header}</View> : null}
+        ListHeaderComponent={
+          header ? (
+            <View>
+              {header}
+              {isBannerInline ? banner : null}
+            </View>
+          ) : null
+        }
         ListEmptyComponent={<ListPlaceholder query={query} skeleton={skeleton} empty={empty} />}
         ListFooterComponent={<ListFooter query={query} />}
         ItemSeparatorComponent={() => <View style={{ height: gap }} />}
@@ -95,5 +111,6 @@ export default function PaginatedList({
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  inlineBanner: { marginBottom: SPACING.md, borderRadius: RADIUS.control },
   toolbar: { paddingTop: SPACING.md, paddingBottom: SPACING.sm },
 });
