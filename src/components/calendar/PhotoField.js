@@ -5,7 +5,6 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useDispatch } from "react-redux";
-import usePhotoPicker from "../../hooks/usePhotoPicker";
 import { removeUnusedPhotos } from "../../store/calendar/calendarThunks";
 import { SPACING } from "../../theme/tokens";
 import PhotoPermissionBanner from "../photo/PhotoPermissionBanner";
