@@ -36,7 +36,7 @@ export default function useCommentForm(postId, onSent) {
     // Text typed while the request was in flight starts the next comment.
     const currentText = getValues("body");
     setValue("body", currentText.startsWith(sentText) ? currentText.slice(sentText.length) : currentText);
-    onSent();
+    onSent(commentCreation.id);
   }
 
   const { error } = fieldState;

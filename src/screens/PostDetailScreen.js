@@ -1,5 +1,5 @@
 import BookX from "lucide-react-native/icons/book-x";
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
@@ -19,7 +19,7 @@ import { SPACING } from "../theme/tokens";
 export default function PostDetailScreen({ route, navigation }) {
   const { postId } = route.params;
   const { t } = useTranslation("post");
-  const listRef = useRef(null);
+  const [sentCommentId, setSentCommentId] = useState(null);
   const inputRef = useRef(null);
   const { currentData, error, isFetching, refetch } = useGetPostQuery(
     { id: postId },
@@ -59,12 +59,9 @@ export default function PostDetailScreen({ route, navigation }) {
   const leaveScreen = () => navigation.isFocused() && navigation.goBack();
 
   return (
-    <Screen
-      header={header}
-      footer={<CommentComposer post={post} inputRef={inputRef} onSent={() => listRef.current?.scrollToEnd()} />}
-    >
+    <Screen header={header} footer={<CommentComposer post={post} inputRef={inputRef} onSent={setSentCommentId} />}>
       <CommentList
-        ref={listRef}
+        sentCommentId={sentCommentId}
         post={post}
         onRefresh={refetch}
         header={

@@ -35,20 +35,27 @@ function useComments(post) {
   return query;
 }
 
-/** The comments of `post`, oldest first, below `header`. */
-export default function CommentList({ post, header, onRefresh, ref }) {
+/** The comments of `post`, oldest first, below `header`. It scrolls to the member's sent comment once that is listed. */
+export default function CommentList({ post, header, onRefresh, sentCommentId }) {
   const { t } = useTranslation("post");
   const { formatCount } = useFormat();
   const query = useComments(post);
+  const comments = getListItems(query.currentData);
   // The count includes comments by muted members.
-  const isEmpty = query.isSuccess && getListItems(query.currentData).length === 0;
+  const isEmpty = query.isSuccess && comments.length === 0;
+  const isSentCommentListed = comments.some((comment) => comment.id === sentCommentId);
+  const listRef = useRef(null);
   const [menuComment, setMenuComment] = useState(null);
   const [reportTarget, setReportTarget] = useState(null);
+
+  useEffect(() => {
+    if (isSentCommentListed) listRef.current.scrollToEnd();
+  }, [isSentCommentListed, sentCommentId]);
 
   return (
     <>
       <PaginatedList
-        ref={ref}
+        ref={listRef}
         query={query}
         transformItems={orderComments}
         renderItem={({ item }) => <CommentRow comment={item} onOpenMenu={setMenuComment} />}
